@@ -1,0 +1,12 @@
+/** Stored data is missing, unreadable or malformed. The message never contains stored text. */
+export class StorageReadError extends Error {
+  override name = 'StorageReadError';
+}
+
+export class NewerFormatError extends Error {
+  override name = 'NewerFormatError';
+}
+
+export class WritesBlockedError extends Error {
+  override name = 'WritesBlockedError';
+}

@@ -1,0 +1,108 @@
+import type { Storage } from '../device/deviceServices';
+import { getChunkKey, readPartitionRows, splitIntoChunks } from './chunks';
+import type { Manifest } from './manifest';
+
+/** Reads the last committed state. A partition is a named array of rows, such as `notes/17`. */
+export interface PartitionReader {
+  dataVersion: string | null;
+  /** Returns the names of the non-empty partitions of `tableName`. */
+  getPartitionNames(tableName: string): string[];
+  /** `Row` is the type that was written; rows are not validated one by one. */
+  readPartition<Row>(partitionName: string): Promise<Row[]>;
+  /** Reads every non-empty partition of `tableName`, and converts each row with `decodeRow`. */
+  readTable<Row, Value>(
+    tableName: string,
+    decodeRow: (row: Row) => Value,
+  ): Promise<Map<string, Value[]>>;
+}
+
+export interface Transaction extends PartitionReader {
+  /** Stores `rows` under new keys. They become the partition only when the commit succeeds. */
+  writePartition(partitionName: string, rows: readonly unknown[]): Promise<void>;
+  /** Gives the commit a new `dataVersion`, and returns it. */
+  markDataChanged(): string;
+  /** Registers an in-memory update that runs once the manifest is written. */
+  onCommit(callback: () => void): void;
+}
+
+/** Runs a read, and blocks writes when it fails. */
+export type ReadGuard = <Result>(read: () => Promise<Result>) => Promise<Result>;
+
+export function createPartitionReader(
+  storage: Storage,
+  manifest: Manifest,
+  guardRead: ReadGuard,
+): PartitionReader {
+  function getPartitionNames(tableName: string) {
+    return Object.keys(manifest.partitions).filter((name) => name.startsWith(`${tableName}/`));
+  }
+
+  function readRows<Row>(partitionNames: string[]) {
+    const locations = partitionNames.flatMap((partitionName) => {
+      const version = manifest.partitions[partitionName];
+      return version ? [{ partitionName, ...version }] : [];
+    });
+    return readPartitionRows(storage, locations) as Promise<Row[][]>;
+  }
+
+  return {
+    dataVersion: manifest.dataVersion,
+    getPartitionNames,
+    readPartition: <Row>(partitionName: string) =>
+      guardRead(async () => (await readRows<Row>([partitionName]))[0] ?? []),
+    readTable: <Row, Value>(tableName: string, decodeRow: (row: Row) => Value) =>
+      guardRead(async () => {
+        const partitionNames = getPartitionNames(tableName);
+        const partitions = await readRows<Row>(partitionNames);
+        return new Map(
+          partitionNames.map((name, index) => [name, (partitions[index] ?? []).map(decodeRow)]),
+        );
+      }),
+  };
+}
+
+/** Returns a transaction over `manifest`, and the pending state that it builds up. */
+export function beginTransaction(
+  storage: Storage,
+  manifest: Manifest,
+  commitId: string,
+  guardRead: ReadGuard,
+) {
+  const nextManifest: Manifest = { ...manifest, partitions: { ...manifest.partitions } };
+  const writtenKeys: string[] = [];
+  const commitCallbacks: (() => void)[] = [];
+
+  const transaction: Transaction = {
+    ...createPartitionReader(storage, manifest, guardRead),
+
+    async writePartition(partitionName, rows) {
+      if (rows.length === 0) {
+        delete nextManifest.partitions[partitionName];
+        return;
+      }
+
+      const text = JSON.stringify(rows);
+      const entries = splitIntoChunks(text).map(
+        (chunk, chunkIndex) => [getChunkKey(partitionName, commitId, chunkIndex), chunk] as const,
+      );
+      writtenKeys.push(...entries.map(([key]) => key));
+      await storage.setMany(entries);
+      nextManifest.partitions[partitionName] = {
+        commitId,
+        chunkCount: entries.length,
+        length: text.length,
+      };
+    },
+
+    markDataChanged() {
+      nextManifest.dataVersion = commitId;
+      return commitId;
+    },
+
+    onCommit(callback) {
+      commitCallbacks.push(callback);
+    },
+  };
+
+  return { transaction, nextManifest, writtenKeys, commitCallbacks };
+}
