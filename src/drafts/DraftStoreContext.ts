@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../state/createRequiredContext';
+import type { DraftStore } from './draftStore';
+
+export const [DraftStoreContext, useDraftStore] =
+  createRequiredContext<DraftStore>('DraftStoreContext');

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const draftSchema = z.object({
+  kind: z.enum(['patient', 'note']),
+  /** The id that the record has or will have, so saving a draft never makes a second record. */
+  recordId: z.string(),
+  /** Equals `recordId` in a patient draft. */
+  patientId: z.string(),
+  isNewRecord: z.boolean(),
+  /** Form values: all of them for a new record, and only the edited ones for an existing record. */
+  values: z.record(z.string(), z.union([z.string(), z.boolean(), z.null()])),
+  /** Epoch milliseconds. */
+  editedAt: z.number(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+
+/** What identifies the editor that a draft belongs to. */
+export type DraftTarget = Omit<Draft, 'values' | 'editedAt'>;
+
+export function isNewPatientDraft(draft: Draft): boolean {
+  return draft.kind === 'patient' && draft.isNewRecord;
+}

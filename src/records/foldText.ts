@@ -1,0 +1,75 @@
+const NON_ASCII = /[^\x20-\x5F\x61-\x7E]/;
+
+// Latin and Greek accents. Cyrillic letters keep theirs, because й and и are different letters.
+const ACCENTED_LETTER = /([^\u0400-\u052F])[\u0300-\u036F]+/g;
+
+// Hebrew points, Arabic vowel points, hamza marks and tatweel, and invisible formatting characters.
+// Indic and Thai vowel signs and kana voicing marks are absent: they spell a different name.
+const IGNORED_CHARACTER =
+  /[\u0591-\u05BD\u05BF\u05C1\u05C2\u05C4\u05C5\u05C7\u0610-\u061A\u064B-\u065F\u0670\u0640\u00AD\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+
+const APOSTROPHE = /[`´‘’‛ʹʻʼ′׳]/g;
+
+/** Lowercase letters that Unicode does not decompose, and what they are searched as. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ð: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  ŋ: 'n',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ŧ: 't',
+  þ: 'th',
+  ə: 'e',
+  ɛ: 'e',
+  ɔ: 'o',
+  ɓ: 'b',
+  ɗ: 'd',
+  ƙ: 'k',
+  ς: 'σ',
+  ё: 'е',
+  ٱ: 'ا',
+};
+const REPLACED_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+/** The code point of the digit zero in each script, which its other nine digits follow. */
+const ZERO_CODE_POINTS = [
+  0x0660, 0x06f0, 0x07c0, 0x0966, 0x09e6, 0x0a66, 0x0ae6, 0x0b66, 0x0be6, 0x0c66, 0x0ce6, 0x0d66,
+  0x0de6, 0x0e50, 0x0ed0, 0x0f20, 0x1040, 0x1090, 0x17e0, 0x1810, 0x1946, 0x19d0, 0x1a80, 0x1a90,
+  0x1b50, 0x1bb0, 0x1c40, 0x1c50, 0xa620, 0xa8d0, 0xa900, 0xa9d0, 0xa9f0, 0xaa50, 0xabf0, 0xff10,
+];
+const ASCII_DIGITS = new Map(
+  ZERO_CODE_POINTS.flatMap((zero) =>
+    Array.from(
+      '0123456789',
+      (digit, offset) => [String.fromCharCode(zero + offset), digit] as const,
+    ),
+  ),
+);
+const NON_ASCII_DIGIT = new RegExp(`[${[...ASCII_DIGITS.keys()].join('')}]`, 'g');
+
+export function toAsciiDigits(text: string): string {
+  return text.replace(NON_ASCII_DIGIT, (digit) => ASCII_DIGITS.get(digit) ?? digit);
+}
+
+/** Returns the form of `text` in which search and sorting compare it. */
+export function foldText(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+
+  const withoutMarks = text
+    .replace(APOSTROPHE, "'")
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(ACCENTED_LETTER, '$1')
+    .replace(IGNORED_CHARACTER, '');
+
+  // Composing again keeps a kana with a voicing mark from matching the same kana without one.
+  return toAsciiDigits(withoutMarks.normalize('NFC')).replace(
+    REPLACED_LETTER,
+    (letter) => LETTER_REPLACEMENTS[letter] ?? letter,
+  );
+}
