@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { View } from 'react-native';
 
 import type { CalendarDate } from '../dates/calendarDate';
 import type { LocalTime } from '../dates/localTime';
@@ -91,6 +92,10 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   appLifecycle: AppLifecycle;
   clock: Clock;
+  /** Makes system views, such as the keyboard and the date picker, follow the app's appearance. */
+  setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  /** Moves the screen reader's focus to `view`. */
+  moveAccessibilityFocus(view: View): void;
   /** Returns the device's BCP 47 locale, such as `en-GB`. */
   getLocale(): string;
   /** Returns a random UUID. */

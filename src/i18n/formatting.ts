@@ -1,0 +1,21 @@
+export function groupDigits(count: number, separator: string): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, separator);
+}
+
+/** Joins the parts that have text with a middle dot. */
+export function joinParts(parts: readonly (string | null | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export interface Duration {
+  count: number;
+  unit: 'day' | 'week' | 'month' | 'year';
+}
+
+/** Rounds `dayCount` down to the unit that a person would use for it. */
+export function toDuration(dayCount: number): Duration {
+  if (dayCount < 14) return { count: dayCount, unit: 'day' };
+  if (dayCount < 92) return { count: Math.floor(dayCount / 7), unit: 'week' };
+  if (dayCount < 731) return { count: Math.floor(dayCount / 30.4), unit: 'month' };
+  return { count: Math.floor(dayCount / 365.25), unit: 'year' };
+}

@@ -1,0 +1,48 @@
+import { Children, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+const CARD_CLASS = 'overflow-hidden rounded-card border border-border bg-surface';
+
+export function Card({ children, className = '' }: { children: ReactNode; className?: string }) {
+  return <View className={`${CARD_CLASS} p-4 ${className}`}>{children}</View>;
+}
+
+/** A card whose children are rows with a divider between them. */
+export function CardGroup({ children }: { children: ReactNode }) {
+  return (
+    <View className={CARD_CLASS}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={index} className={index > 0 ? 'border-t border-border' : ''}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export interface CardRowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+interface CardRowProps extends CardRowPosition {
+  accessibilityLabel: string;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** One row of a virtualized list. Adjacent rows together look like a `CardGroup`. */
+export function CardRow({ isFirst, isLast, accessibilityLabel, onPress, children }: CardRowProps) {
+  const cornerClass = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card border-b' : ''}`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      className={`border-x border-t border-border bg-surface px-4 py-3 active:bg-neutralSubtle ${cornerClass}`}
+    >
+      {children}
+    </Pressable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { OverlayFrame, OverlayTitle, useOverlayVisibility } from './OverlayFrame';
+import { Text } from './Text';
+
+const PANEL_STYLE = { width: '100%', maxWidth: 360, maxHeight: '85%' } as const;
+
+interface DialogProps {
+  title: string;
+  subtitle?: string;
+  text?: string;
+  onClose?: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({ title, subtitle, text, onClose, children }: DialogProps) {
+  const visibility = useOverlayVisibility();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: visibility.get() }));
+
+  return (
+    <OverlayFrame
+      title={title}
+      visibility={visibility}
+      onClose={onClose}
+      className="items-center justify-center px-5"
+    >
+      <Animated.View style={[PANEL_STYLE, fadeStyle]}>
+        <View className="shrink overflow-hidden rounded-sheet bg-surfaceRaised">
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
+            <OverlayTitle title={title} subtitle={subtitle} />
+            {text && <Text color="textSecondary">{text}</Text>}
+            <View className="gap-2 pt-2.5">{children}</View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </OverlayFrame>
+  );
+}

@@ -1,0 +1,73 @@
+import { createContext, type ReactNode, useCallback, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { createRequiredContext } from '../state/createRequiredContext';
+
+export const OVERLAY_ANIMATION_MS = 180;
+
+/** Shows the rendered overlay until it calls `close`, and resolves the value passed to `close`. */
+type PresentOverlay = <Result>(
+  render: (close: (result?: Result) => void) => ReactNode,
+) => Promise<Result | undefined>;
+
+interface Overlay {
+  id: number;
+  element: ReactNode;
+  isClosing: boolean;
+}
+
+const [OverlayContext, usePresentOverlay] = createRequiredContext<PresentOverlay>('OverlayContext');
+
+export { usePresentOverlay };
+
+/** True for an overlay that is animating away. */
+export const OverlayClosingContext = createContext(false);
+
+/**
+ * Hosts dialogs and sheets as ordinary views. A native `Modal` or `Alert` would stay above the lock
+ * screen and show in the app switcher.
+ */
+export function OverlayProvider({ children }: { children: ReactNode }) {
+  const [overlays, setOverlays] = useState<Overlay[]>([]);
+  const nextIdRef = useRef(0);
+
+  const presentOverlay: PresentOverlay = useCallback(
+    (render) =>
+      new Promise((resolve) => {
+        const id = nextIdRef.current++;
+        const element = render((result) => {
+          setOverlays((list) =>
+            list.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
+          );
+          setTimeout(
+            () => setOverlays((list) => list.filter((overlay) => overlay.id !== id)),
+            OVERLAY_ANIMATION_MS,
+          );
+          resolve(result);
+        });
+        Keyboard.dismiss();
+        setOverlays((list) => [...list, { id, element, isClosing: false }]);
+      }),
+    [],
+  );
+
+  const topOverlay = overlays.filter((overlay) => !overlay.isClosing).pop();
+
+  return (
+    <OverlayContext value={presentOverlay}>
+      <View className="flex-1" collapsable={false} aria-hidden={topOverlay !== undefined}>
+        {children}
+      </View>
+      {overlays.map((overlay) => (
+        <View
+          key={overlay.id}
+          className="absolute inset-0"
+          collapsable={false}
+          aria-hidden={overlay !== topOverlay}
+        >
+          <OverlayClosingContext value={overlay.isClosing}>{overlay.element}</OverlayClosingContext>
+        </View>
+      ))}
+    </OverlayContext>
+  );
+}

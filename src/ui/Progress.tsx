@@ -1,0 +1,39 @@
+import { ActivityIndicator, View } from 'react-native';
+
+import { useStrings } from '../i18n/I18nContext';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { useAnnouncement } from './useAnnouncement';
+
+/** The platform's spinner, which keeps turning while JavaScript is busy. */
+export function Spinner({ size = 'small' }: { size?: 'small' | 'large' }) {
+  const { palette } = useTheme();
+  const strings = useStrings();
+  return (
+    <ActivityIndicator aria-label={strings.common.loading} color={palette.primary} size={size} />
+  );
+}
+
+export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
+  const percent = Math.round(fraction * 100);
+  useAnnouncement(label);
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="w-full flex-row items-center gap-3"
+    >
+      <View className="h-2 flex-1 overflow-hidden rounded-full bg-border">
+        <View className="h-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />
+      </View>
+      <Text variant="label" color="textSecondary" className="min-w-9 text-right">
+        {percent}%
+      </Text>
+    </View>
+  );
+}

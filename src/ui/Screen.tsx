@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStrings } from '../i18n/I18nContext';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const MIN_BOTTOM_PADDING = 16;
+
+/** Returns the padding that keeps content clear of the home indicator or navigation bar. */
+export function useBottomPadding(): number {
+  const { bottom } = useSafeAreaInsets();
+  return Math.max(bottom + 4, MIN_BOTTOM_PADDING);
+}
+
+/** The root of every screen: the background, and the top and side safe areas. */
+export function Screen({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-background"
+      style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The row at the top of a pushed screen: Back, and an optional action. */
+export function ScreenHeader({ action }: { action?: ReactNode }) {
+  const strings = useStrings();
+
+  return (
+    <View className="flex-row items-center justify-between px-5 pb-2 pt-2">
+      <IconButton icon={ChevronLeft} label={strings.common.back} onPress={() => router.back()} />
+      {action}
+    </View>
+  );
+}
+
+export function ScreenTitle({ children }: { children: string }) {
+  return (
+    <Text role="heading" aria-level={1} variant="title" className="text-left">
+      {children}
+    </Text>
+  );
+}
+
+export function ScreenBody({ children }: { children: ReactNode }) {
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <ScrollView tabIndex={0} contentContainerClassName="grow px-5 pt-1">
+      <View className="grow gap-3" style={{ paddingBottom }}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Actions that stay below the scrolling content. */
+export function ScreenFooter({
+  children,
+  hasDivider = true,
+}: {
+  children: ReactNode;
+  hasDivider?: boolean;
+}) {
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <View
+      className={`gap-2 px-5 pt-3 ${hasDivider ? 'border-t border-border' : ''}`}
+      style={{ paddingBottom }}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { useStrings } from '../i18n/I18nContext';
+import { Icon } from './Icon';
+import { useBottomPadding } from './Screen';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { floatingShadow } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
+
+const ICONS = { primary: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
+const SHORT_DURATION_MS = 4000;
+const LONG_DURATION_MS = 8000;
+
+/** Keeps the toast above a screen's footer button or floating button. */
+const FOOTER_CLEARANCE = 76;
+
+interface ToastContent {
+  title: string;
+  detail?: string;
+  tone?: keyof typeof ICONS;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Shows nothing while the app is locked, because `ToastHost` is then unmounted. */
+export function showToast(content: ToastContent): void {
+  const needsMoreTime = content.action !== undefined || content.tone !== undefined;
+  Toast.show({
+    type: 'message',
+    props: content,
+    visibilityTime: needsMoreTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
+  });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}
+
+/** Returns a function that runs a write, and resolves false after showing "Could not save". */
+export function useTrySave() {
+  const { couldNotSave, nothingChanged } = useStrings().common;
+
+  return async function trySave(write: () => Promise<unknown>): Promise<boolean> {
+    try {
+      await write();
+      return true;
+    } catch {
+      showToast({ title: couldNotSave, detail: nothingChanged, tone: 'danger' });
+      return false;
+    }
+  };
+}
+
+function ToastCard({ title, detail, tone = 'primary', action }: ToastContent) {
+  useAnnouncement([title, detail].filter(Boolean).join('. '));
+
+  return (
+    <View className="w-full px-5">
+      <View
+        role="status"
+        className="min-h-14 flex-row items-center gap-3 rounded-card border border-border bg-surfaceRaised px-4"
+        style={{ boxShadow: floatingShadow }}
+      >
+        <Icon icon={ICONS[tone]} color={tone} size={22} />
+        <View className="flex-1 py-3">
+          <Text variant="label">{title}</Text>
+          {detail && (
+            <Text variant="caption" color="textSecondary" className="text-left">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <TextButton
+            label={action.label}
+            textVariant="subheading"
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+// The library keeps a hidden toast mounted. Rendering nothing keeps its text out of the tree.
+const TOAST_CONFIG: ToastConfig = {
+  success: () => null,
+  message: ({ isVisible, props }) => (isVisible ? <ToastCard {...props} /> : null),
+};
+
+export function ToastHost() {
+  const bottomOffset = useBottomPadding() + FOOTER_CLEARANCE;
+  const duration = useReducedMotion() ? 0 : 180;
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      animationConfig={{ type: 'timing', duration }}
+    />
+  );
+}
