@@ -1,0 +1,114 @@
+import type { RecordSet } from '../../src/records/recordSet';
+import type { Preferences, Settings } from '../../src/settings-store/settings';
+import { openStores, type Stores } from '../../src/shell/openStores';
+import { generateRecords, type GeneratorOptions } from '../sample-data/generateRecords';
+import { goToBackground } from '../stand-ins/appLifecycle';
+import { clock } from '../stand-ins/clock';
+import { eraseStorage, indexedDbStorage } from '../stand-ins/indexedDbStorage';
+import {
+  isAppRunning,
+  type SimulatedAuthentication,
+  updateSimulation,
+} from '../stand-ins/simulation';
+import { standInDeviceServices } from '../stand-ins/standInDeviceServices';
+import { damageStorage, type StorageDamage } from './storageDamage';
+
+export interface StoredOptions {
+  settings?: Partial<Settings>;
+  preferences?: Partial<Preferences>;
+}
+
+/** Each of these kills the app, changes the stored data, and then loads the page at `/`. */
+export interface RestartingControls {
+  /** Replaces everything stored with the sample clinic, and accepts the first-run notice. */
+  loadSamples(options?: StoredOptions): Promise<void>;
+  /** Like `loadSamples`, with the records that `generatorOptions` describes. */
+  loadGenerated(
+    generatorOptions: Omit<GeneratorOptions, 'today'>,
+    options?: StoredOptions,
+  ): Promise<void>;
+  /** Like `loadSamples`, with `records`. */
+  loadRecords(records: RecordSet, options?: StoredOptions): Promise<void>;
+  setSettings(changes: Partial<Settings>): Promise<void>;
+  setPreferences(changes: Partial<Preferences>): Promise<void>;
+  /** `damage` defaults to `patients`. */
+  damageStorage(damage?: StorageDamage): Promise<void>;
+  eraseEverything(): Promise<void>;
+  restartApp(): Promise<void>;
+}
+
+/** These act on the running app. What they set lasts until it is set again or the tab closes. */
+export interface SimulationControls {
+  setAuthenticationResult(result: SimulatedAuthentication): Promise<void>;
+  setRejectsWrites(rejectsWrites: boolean): Promise<void>;
+  /** Delays each of the app's storage calls. */
+  setStorageDelay(milliseconds: number): Promise<void>;
+  /** Resolves on return to the foreground. `milliseconds` defaults to 61 s, which locks the app. */
+  goToBackground(milliseconds?: number): Promise<void>;
+}
+
+export type PreviewControls = RestartingControls & SimulationControls;
+
+declare global {
+  interface Window {
+    preview: PreviewControls;
+  }
+}
+
+const DEFAULT_BACKGROUND_MILLISECONDS = 61_000;
+
+/** The app is killed first, because it would overwrite the changes from the state in its memory. */
+async function restartAfter(changeStorage?: () => Promise<void>): Promise<void> {
+  isAppRunning.setSnapshot(false);
+  try {
+    await changeStorage?.();
+  } finally {
+    location.replace('/');
+  }
+}
+
+/** Opens the app's stores without the simulated delay and write failures. */
+function openStoresDirectly(): Promise<Stores> {
+  return openStores({ ...standInDeviceServices, storage: indexedDbStorage });
+}
+
+function loadRecords(records: RecordSet, options: StoredOptions = {}): Promise<void> {
+  return restartAfter(async () => {
+    await eraseStorage();
+    const { settingsStore, recordStore } = await openStoresDirectly();
+    // Records without settings count as damage, so the settings are written first.
+    await settingsStore.settings.update({ disclaimerAccepted: true, ...options.settings });
+    await settingsStore.preferences.update(options.preferences ?? {});
+    await recordStore.replaceAll(records);
+  });
+}
+
+function getToday() {
+  return clock.toLocalTime(clock.now()).date;
+}
+
+export const previewControls: PreviewControls = {
+  loadSamples: (options) => loadRecords(generateRecords({ today: getToday() }), options),
+  loadGenerated: (generatorOptions, options) =>
+    loadRecords(generateRecords({ ...generatorOptions, today: getToday() }), options),
+  loadRecords,
+  setSettings: (changes) =>
+    restartAfter(async () => {
+      const { settingsStore } = await openStoresDirectly();
+      await settingsStore.settings.update(changes);
+    }),
+  setPreferences: (changes) =>
+    restartAfter(async () => {
+      const { settingsStore } = await openStoresDirectly();
+      await settingsStore.preferences.update(changes);
+    }),
+  damageStorage: (damage = 'patients') =>
+    restartAfter(() => damageStorage(indexedDbStorage, damage)),
+  eraseEverything: () => restartAfter(eraseStorage),
+  restartApp: () => restartAfter(),
+
+  setAuthenticationResult: async (result) => updateSimulation({ authenticationResult: result }),
+  setRejectsWrites: async (rejectsWrites) => updateSimulation({ rejectsWrites }),
+  setStorageDelay: async (milliseconds) => updateSimulation({ storageDelay: milliseconds }),
+  goToBackground: (milliseconds = DEFAULT_BACKGROUND_MILLISECONDS) => goToBackground(milliseconds),
+};

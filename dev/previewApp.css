@@ -1,0 +1,19 @@
+/* A phone shows no permanent scrollbar. */
+* {
+  scrollbar-width: none;
+}
+
+/* The app's fields draw their own focus border. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+/*
+ * A page cannot set env(safe-area-inset-*) for an iframe. SafeAreaProvider reads the insets from
+ * the padding of a hidden element that uses those variables, so the frame sets that padding.
+ */
+.in-phone-frame > [style*='safe-area-inset'] {
+  padding-top: 47px !important;
+  padding-bottom: 34px !important;
+}
