@@ -3,9 +3,8 @@
   scrollbar-width: none;
 }
 
-/* The app's fields draw their own focus border. */
-input:focus,
-textarea:focus {
+/* The app's fields draw their own focus border, and a focused title has none on a phone. */
+:is(input, textarea, [tabindex='-1']):focus {
   outline: none;
 }
 

@@ -27,7 +27,7 @@ export function FramePage() {
   );
 
   return (
-    <main className="frame-page" style={{ ...colorVariables, colorScheme }}>
+    <main className="frame-page" style={colorVariables}>
       <PhoneFrame onLoad={exposeControls} />
       {areFontsLoaded && <ControlPanel controls={controls} onRestart={() => setControls(null)} />}
     </main>

@@ -36,32 +36,30 @@ export function PhoneFrame({ onLoad }: { onLoad: (appWindow: Window) => void }) 
   );
 }
 
-/** The notch, and the outlines of the time, signal, battery and home indicator. */
+/** The notch, time, signal, battery and home indicator. */
 function SystemBars() {
   return (
-    <>
-      <div className="phone-system-bars" />
-      <svg className="phone-notch" {...SCREEN_SIZE} aria-hidden>
-        <path d="M110 0q6 0 6 6v4a22 22 0 0 0 22 22h114a22 22 0 0 0 22-22v-4q0-6 6-6z" />
-        <clipPath id="system-bar-shapes">
-          <text x="42" y="31">
-            9:41
-          </text>
-          {[4, 6.5, 9, 12].map((barHeight, barIndex) => (
-            <rect
-              key={barHeight}
-              x={304 + barIndex * 5}
-              y={31 - barHeight}
-              width="3.2"
-              height={barHeight}
-              rx="1"
-            />
-          ))}
-          <rect x="331" y="19" width="24" height="12" rx="4" />
-          <rect x="356" y="23" width="1.6" height="4" rx="0.8" />
-          <rect x="128" y="831" width="134" height="5" rx="2.5" />
-        </clipPath>
-      </svg>
-    </>
+    <svg className="phone-system-bars" {...SCREEN_SIZE} aria-hidden>
+      <path
+        className="phone-notch"
+        d="M110 0q6 0 6 6v4a22 22 0 0 0 22 22h114a22 22 0 0 0 22-22v-4q0-6 6-6z"
+      />
+      <text x="42" y="31">
+        9:41
+      </text>
+      {[4, 6.5, 9, 12].map((barHeight, barIndex) => (
+        <rect
+          key={barHeight}
+          x={304 + barIndex * 5}
+          y={31 - barHeight}
+          width="3.2"
+          height={barHeight}
+          rx="1"
+        />
+      ))}
+      <rect x="331" y="19" width="24" height="12" rx="4" />
+      <rect x="356" y="23" width="1.6" height="4" rx="0.8" />
+      <rect x="128" y="831" width="134" height="5" rx="2.5" />
+    </svg>
   );
 }

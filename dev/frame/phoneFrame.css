@@ -44,20 +44,23 @@
   border: 0;
 }
 
-.phone-notch,
 .phone-system-bars {
   position: absolute;
   inset: 0;
+  fill: var(--textPrimary);
+  font: 16px Manrope_700Bold;
   pointer-events: none;
+}
+
+/* The stand-in for setAppearance sets this attribute. */
+iframe[data-appearance='light'] + .phone-system-bars {
+  fill: black;
+}
+
+iframe[data-appearance='dark'] + .phone-system-bars {
+  fill: white;
 }
 
 .phone-notch {
   fill: #070908;
-  font: 16px Manrope_700Bold;
-}
-
-/* Black over a light screen and white over a dark one, whichever appearance the app is set to. */
-.phone-system-bars {
-  clip-path: url(#system-bar-shapes);
-  backdrop-filter: grayscale(1) invert(1) contrast(100);
 }

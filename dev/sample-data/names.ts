@@ -94,7 +94,7 @@ const OTHER_SCRIPT_GROUPS = [
 
 const ALL_GROUPS = [...LATIN_SCRIPT_GROUPS, ...OTHER_SCRIPT_GROUPS];
 
-/** In the Latin script alone, no name repeats among the first 700 values of `patientIndex`. */
+/** Cycles through the groups and their names, so that the sample clinic repeats no name. */
 export function getName(patientIndex: number, sex: 'F' | 'M', usesAllScripts: boolean): string {
   const groups = usesAllScripts ? ALL_GROUPS : LATIN_SCRIPT_GROUPS;
   const group = getCyclicItem(groups, patientIndex);

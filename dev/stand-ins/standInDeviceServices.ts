@@ -7,6 +7,13 @@ import { DatePicker } from './DatePicker';
 import { storageMarker } from './indexedDbStorage';
 import { simulatedStorage } from './simulatedStorage';
 
+/** In a browser, the ref of a view is its element, and a screen reader follows the input focus. */
+function moveAccessibilityFocus(view: unknown): void {
+  if (!(view instanceof HTMLElement)) return;
+  view.tabIndex = -1;
+  view.focus({ preventScroll: true });
+}
+
 export const standInDeviceServices: DeviceServices = {
   storage: simulatedStorage,
   storageMarker,
@@ -17,8 +24,9 @@ export const standInDeviceServices: DeviceServices = {
   DatePicker,
   appLifecycle,
   clock,
-  // The browser has no system interface for the app to restyle.
-  setAppearance() {},
+  // The phone frame's status bar follows this attribute.
+  setAppearance: (appearance) => window.frameElement?.setAttribute('data-appearance', appearance),
+  moveAccessibilityFocus,
   getLocale: () => navigator.language,
   generateId: () => crypto.randomUUID(),
 };
