@@ -7,6 +7,7 @@ export type ImportMode = 'merge' | 'replace';
 
 interface RecordChanges<Item> {
   added: Item[];
+  /** The device's version of each record that the file's version replaces. */
   updated: Item[];
   removed: Item[];
   /** Records of the file that lose to a different version on the device. */
@@ -18,7 +19,10 @@ export type ChangeCounts = Record<ChangeType, number>;
 
 export interface AffectedPatient {
   patient: Patient;
-  /** `notesChanged` is a patient whose own record stays the same. */
+  /**
+   * `notesChanged` is a patient whose own record stays the same. `skipped` is a patient for whom
+   * nothing changes, although the file holds a different version of their record or of a note.
+   */
   changeType: ChangeType | 'notesChanged';
 }
 
@@ -57,7 +61,7 @@ export function summarizeImport(
     patients: countChanges(patients),
     notes: countChanges(notes),
     orphanNoteCount: backup.notes.length - backupNotes.length,
-    affectedPatients: listAffectedPatients(patients, notes, imported.patients),
+    affectedPatients: listAffectedPatients(patients, notes, imported),
   };
 }
 
@@ -70,7 +74,7 @@ function excludeOrphans(notes: readonly VisitNote[], patients: readonly Patient[
   return notes.filter((note) => patientIds.has(note.patientId));
 }
 
-function compareRecords<Item extends { id: string }>(
+function compareRecords<Item extends Patient | VisitNote>(
   current: readonly Item[],
   backup: readonly Item[],
   imported: readonly Item[],
@@ -81,9 +85,7 @@ function compareRecords<Item extends { id: string }>(
 
   function isSuperseded(record: Item) {
     const importedRecord = importedById.get(record.id) ?? record;
-    return (
-      importedRecord !== record && Object.keys(getChangedFields(record, importedRecord)).length > 0
-    );
+    return importedRecord !== record && !haveSameContent(record, importedRecord);
   }
 
   return {
@@ -91,6 +93,28 @@ function compareRecords<Item extends { id: string }>(
     updated: current.filter(isSuperseded),
     removed: current.filter((record) => !importedById.has(record.id)),
     skipped: backup.filter(isSuperseded),
+  };
+}
+
+/** Ignores how a timestamp is written. Parses timestamps only when the plain comparison fails. */
+function haveSameContent(record: Patient | VisitNote, otherRecord: Patient | VisitNote): boolean {
+  return (
+    haveSameFields(record, otherRecord) ||
+    haveSameFields(parseTimestamps(record), parseTimestamps(otherRecord))
+  );
+}
+
+function haveSameFields<Values extends object>(values: Values, otherValues: Values): boolean {
+  return Object.keys(getChangedFields(values, otherValues)).length === 0;
+}
+
+function parseTimestamps(record: Patient | VisitNote) {
+  const completedAt = 'completedAt' in record ? record.completedAt : null;
+  return {
+    ...record,
+    completedAt: completedAt === null ? null : Date.parse(completedAt),
+    createdAt: Date.parse(record.createdAt),
+    updatedAt: Date.parse(record.updatedAt),
   };
 }
 
@@ -106,16 +130,23 @@ function countChanges({ added, updated, removed, skipped }: RecordChanges<unknow
 function listAffectedPatients(
   patients: RecordChanges<Patient>,
   notes: RecordChanges<VisitNote>,
-  importedPatients: readonly Patient[],
+  imported: RecordSet,
 ): AffectedPatient[] {
-  const changedNotes = [...notes.added, ...notes.updated, ...notes.removed];
-  const idsWithChangedNotes = new Set(changedNotes.map((note) => note.patientId));
+  function getPatientsOfNotes(patientNotes: readonly VisitNote[]) {
+    const patientIds = new Set(patientNotes.map((note) => note.patientId));
+    return imported.patients.filter(({ id }) => patientIds.has(id));
+  }
+
+  // The two versions of an updated note can belong to different patients.
+  const updatedNoteIds = new Set(notes.updated.map((note) => note.id));
+  const newNoteVersions = imported.notes.filter((note) => updatedNoteIds.has(note.id));
+  const changedNotes = [...notes.added, ...notes.updated, ...newNoteVersions, ...notes.removed];
   const patientsByChangeType = [
     ['removed', patients.removed],
     ['updated', patients.updated],
     ['added', patients.added],
-    ['notesChanged', importedPatients.filter(({ id }) => idsWithChangedNotes.has(id))],
-    ['skipped', patients.skipped],
+    ['notesChanged', getPatientsOfNotes(changedNotes)],
+    ['skipped', [...patients.skipped, ...getPatientsOfNotes(notes.skipped)]],
   ] as const;
 
   const affectedById = new Map<string, AffectedPatient>();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { CalendarDate } from '../dates/calendarDate';
 import type { PickedFile } from '../device/deviceServices';
-import { timestampSchema } from '../records/fields';
+import { isNotBlank, timestampSchema } from '../records/fields';
 import { isBirthYearAllowed, patientSchema } from '../records/patient';
 import type { RecordSet } from '../records/recordSet';
 import { keepNewestById } from '../records/versioning';
@@ -39,6 +39,8 @@ const VALIDATION_BATCH_SIZE = 250;
 
 // UTC+14 is the first time zone to reach each date.
 const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
+// For later dates, `toISOString` writes a signed six-digit year, which is not a `CalendarDate`.
+const MAX_INSTANT = Date.UTC(9999, 11, 31);
 
 const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
 const newerVersionSchema = z.object({ schemaVersion: z.number().gt(BACKUP_SCHEMA_VERSION) });
@@ -81,7 +83,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new InvalidBackupError({ type: text === '' ? 'empty' : 'notJson' });
+    throw new InvalidBackupError({ type: isNotBlank(text) ? 'notJson' : 'empty' });
   }
 }
 
@@ -172,5 +174,6 @@ function getFirstField(error: z.ZodError): string | null {
 
 /** Returns the latest date that `timestamp` falls on in any time zone. */
 function getLatestDate(timestamp: string): CalendarDate {
-  return new Date(Date.parse(timestamp) + MAX_UTC_OFFSET_MS).toISOString().slice(0, 10);
+  const instant = Math.min(Date.parse(timestamp) + MAX_UTC_OFFSET_MS, MAX_INSTANT);
+  return new Date(instant).toISOString().slice(0, 10);
 }
