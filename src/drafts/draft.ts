@@ -21,3 +21,15 @@ export type DraftTarget = Omit<Draft, 'values' | 'editedAt'>;
 export function isNewPatientDraft(draft: Draft): boolean {
   return draft.kind === 'patient' && draft.isNewRecord;
 }
+
+export interface RecordLookup {
+  hasPatient(patientId: string): boolean;
+  hasNote(patientId: string, noteId: string): boolean;
+}
+
+/** Returns true when the new record of `draft` was saved, or when its patient is gone. */
+export function isObsoleteDraft(draft: Draft, records: RecordLookup): boolean {
+  if (isNewPatientDraft(draft)) return records.hasPatient(draft.patientId);
+  if (!records.hasPatient(draft.patientId)) return true;
+  return draft.isNewRecord && records.hasNote(draft.patientId, draft.recordId);
+}

@@ -1,3 +1,4 @@
+import { haveSameItems } from '../records/haveSameItems';
 import type { DraftRemover } from '../records/recordStore';
 import { createObservable, type Observable } from '../state/observable';
 import type { Database } from '../storage/database';
@@ -52,6 +53,10 @@ export async function openDraftStore(database: Database): Promise<DraftStore> {
     });
   }
 
+  function markWrittenIfStored() {
+    if (haveSameItems(storedDrafts, drafts.getSnapshot())) writeStatus.setSnapshot('written');
+  }
+
   async function flush() {
     clearTimeout(writeTimer);
     writeTimer = undefined;
@@ -59,7 +64,7 @@ export async function openDraftStore(database: Database): Promise<DraftStore> {
 
     try {
       await database.commit((transaction) => writeDrafts(transaction, drafts.getSnapshot()));
-      if (storedDrafts === drafts.getSnapshot()) writeStatus.setSnapshot('written');
+      markWrittenIfStored();
     } catch {
       writeStatus.setSnapshot('failed');
     }
@@ -89,21 +94,22 @@ export async function openDraftStore(database: Database): Promise<DraftStore> {
       const excludeObsolete = (list: readonly Draft[]) =>
         list.filter((draft) => !isObsolete(draft));
 
-      if (storedDrafts.some(isObsolete))
+      if (storedDrafts.some(isObsolete)) {
         await writeDrafts(transaction, excludeObsolete(storedDrafts));
+      }
       // The user can type while the commit runs, so memory is filtered when it ends.
       transaction.onCommit(() => {
         if (drafts.getSnapshot().some(isObsolete)) {
           drafts.setSnapshot(excludeObsolete(drafts.getSnapshot()));
         }
+        markWrittenIfStored();
       });
     },
 
     async salvageDrafts() {
       const readableDrafts = await database.salvageRows(DRAFTS_TABLE, draftSchema);
-      const newestFirst = [...drafts.getSnapshot(), ...readableDrafts].sort(
-        (draft, otherDraft) => otherDraft.editedAt - draft.editedAt,
-      );
+      readableDrafts.sort((draft, otherDraft) => otherDraft.editedAt - draft.editedAt);
+      const newestFirst = [...drafts.getSnapshot(), ...readableDrafts];
       return newestFirst.filter(
         (draft) => newestFirst.find(({ recordId }) => recordId === draft.recordId) === draft,
       );

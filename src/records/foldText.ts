@@ -8,7 +8,7 @@ const ACCENTED_LETTER = /([^\u0400-\u052F])[\u0300-\u036F]+/g;
 const IGNORED_CHARACTER =
   /[\u0591-\u05BD\u05BF\u05C1\u05C2\u05C4\u05C5\u05C7\u0610-\u061A\u064B-\u065F\u0670\u0640\u00AD\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 
-const APOSTROPHE = /[`´‘’‛ʹʻʼ′׳]/g;
+const APOSTROPHE = /[`´‘’‛ʹʻʼʾʿ′׳]/g;
 
 /** Lowercase letters that Unicode does not decompose, and what they are searched as. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -25,11 +25,20 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ŧ: 't',
   þ: 'th',
   ə: 'e',
+  ǝ: 'e',
   ɛ: 'e',
   ɔ: 'o',
   ɓ: 'b',
   ɗ: 'd',
+  ɖ: 'd',
+  ƒ: 'f',
+  ɣ: 'g',
+  ɨ: 'i',
   ƙ: 'k',
+  ɲ: 'n',
+  ʉ: 'u',
+  ʋ: 'v',
+  ƴ: 'y',
   ς: 'σ',
   ё: 'е',
   ٱ: 'ا',

@@ -1,4 +1,5 @@
 import type { Transaction } from '../storage/transaction';
+import { haveSameItems } from './haveSameItems';
 import { getNotePartitionName, getPatientPartitionName } from './partitions';
 import type { Patient } from './patient';
 import { createEntry, type PatientEntry, summarizeNotes, toStoredPatient } from './patientEntry';
@@ -10,6 +11,7 @@ import type { VisitNote } from './visitNote';
 export function createRecordEditor(transaction: Transaction, cache: RecordCache) {
   const index = cache.index.getSnapshot();
   const changedEntries = new Map<string, PatientEntry | null>();
+  const changedNotePartitions = new Map<string, VisitNote[]>();
 
   function findCurrentEntry(patientId: string) {
     const changedEntry = changedEntries.get(patientId);
@@ -39,23 +41,29 @@ export function createRecordEditor(transaction: Transaction, cache: RecordCache)
       changedEntries.set(patientId, null);
     },
 
-    /** Replaces the patient's notes with the result of `update`. Call it once per commit. */
+    /** Replaces the patient's notes with the result of `update`. */
     async updateNotes(patientId: string, update: (notes: VisitNote[]) => VisitNote[]) {
       const entry = getEntry(patientId);
       const partitionName = getNotePartitionName(patientId);
-      const partition = await transaction.readPartition<VisitNote>(partitionName);
+      const partition =
+        changedNotePartitions.get(partitionName) ??
+        (await transaction.readPartition<VisitNote>(partitionName));
       const oldNotes = partition.filter((note) => note.patientId === patientId);
       const newNotes = update(oldNotes);
       if (haveSameItems(oldNotes, newNotes)) return;
 
       const otherNotes = partition.filter((note) => note.patientId !== patientId);
-      await transaction.writePartition(partitionName, [...otherNotes, ...newNotes]);
+      changedNotePartitions.set(partitionName, [...otherNotes, ...newNotes]);
       changedEntries.set(patientId, { ...entry, ...summarizeNotes(newNotes) });
       transaction.onCommit(() => cacheNotes(cache, patientId, newNotes));
     },
 
-    async writeChangedPatients() {
+    async writeChanges() {
       if (changedEntries.size === 0) return;
+
+      for (const [name, notes] of changedNotePartitions) {
+        await transaction.writePartition(name, notes);
+      }
 
       const nextIndex = updateIndex(index, changedEntries, transaction.markDataChanged());
       for (const name of new Set([...changedEntries.keys()].map(getPatientPartitionName))) {
@@ -68,9 +76,3 @@ export function createRecordEditor(transaction: Transaction, cache: RecordCache)
 }
 
 export type RecordEditor = ReturnType<typeof createRecordEditor>;
-
-function haveSameItems<Item>(items: Item[], otherItems: Item[]): boolean {
-  return (
-    items.length === otherItems.length && items.every((item, index) => item === otherItems[index])
-  );
-}

@@ -35,7 +35,10 @@ export type DraftRemover = (
  */
 export interface RecordStore {
   index: Observable<PatientIndex>;
-  /** The notes that `loadNotes` has read, newest first, by patient id. Commits keep them current. */
+  /**
+   * The notes of the patients loaded so far, newest first, by patient id. An edit keeps them
+   * current, and an import or a rebuild empties the map.
+   */
   loadedNotes: Observable<ReadonlyMap<string, readonly VisitNote[]>>;
   loadNotes(patientId: string): Promise<void>;
 
@@ -52,7 +55,10 @@ export interface RecordStore {
   /** Resolves the number of `changes` that were reverted. */
   undo(changes: readonly FollowUpChange[]): Promise<number>;
 
-  /** Runs `task` on one consistent state of all records. No commit starts until it settles. */
+  /**
+   * Runs `task` on one consistent state of all records. No write starts until it settles, so `task`
+   * must not await one, not even of the settings.
+   */
   readAll<Result>(
     task: (source: RecordSource, dataVersion: string | null) => Promise<Result>,
   ): Promise<Result>;
@@ -82,7 +88,7 @@ export async function openRecordStore(
     return database.commit(async (transaction) => {
       const editor = createRecordEditor(transaction, cache);
       const result = await change(editor, clock.now());
-      await editor.writeChangedPatients();
+      await editor.writeChanges();
       if (isObsoleteDraft) await removeDrafts(transaction, isObsoleteDraft);
       return result;
     });

@@ -1,7 +1,8 @@
-import { isNewPatientDraft } from '../drafts/draft';
+import { isObsoleteDraft, type RecordLookup } from '../drafts/draft';
 import type { DraftStore } from '../drafts/draftStore';
 import { type RecordSet, salvageRecordSet } from '../records/recordSet';
 import type { RecordStore } from '../records/recordStore';
+import { keepNewestById } from '../records/versioning';
 import type { SettingsStore } from '../settings-store/settingsStore';
 import type { Database } from '../storage/database';
 
@@ -23,12 +24,20 @@ export function createRecovery(stores: RecoveryStores): Recovery {
   const { database, recordStore, settingsStore, draftStore } = stores;
 
   return {
-    findReadableRecords: () => salvageRecordSet(database),
+    async findReadableRecords() {
+      const { patients, notes } = await salvageRecordSet(database);
+      // After damage that happened since launch, memory can hold the only copy of a patient.
+      const loadedPatients = recordStore.index.getSnapshot().entries.map((entry) => entry.patient);
+      return { patients: keepNewestById([...loadedPatients, ...patients]), notes };
+    },
 
     async keepRecords(records) {
-      const patientIds = new Set(records.patients.map((patient) => patient.id));
+      const keptRecords: RecordLookup = {
+        hasPatient: (patientId) => records.patients.some(({ id }) => id === patientId),
+        hasNote: (_patientId, noteId) => records.notes.some(({ id }) => id === noteId),
+      };
       const drafts = (await draftStore.salvageDrafts()).filter(
-        (draft) => isNewPatientDraft(draft) || patientIds.has(draft.patientId),
+        (draft) => !isObsoleteDraft(draft, keptRecords),
       );
 
       await database.rebuild(async (transaction, writeValue) => {

@@ -1,3 +1,4 @@
+import { getChangedFields } from '../records/versioning';
 import { createObservable, type Observable } from '../state/observable';
 import type { Database, ValueWriter } from '../storage/database';
 import {
@@ -14,7 +15,7 @@ const SETTINGS_KEY = 'settings';
 const PREFERENCES_KEY = 'preferences';
 
 export interface StoredValue<Value> extends Observable<Value> {
-  /** Memory changes only after the write succeeds. */
+  /** Ignores undefined fields. Memory changes only after the write succeeds. */
   update(changes: Partial<Value>): Promise<void>;
 }
 
@@ -41,6 +42,9 @@ export async function openSettingsStore(database: Database): Promise<SettingsSto
     initialPreferences ?? DEFAULT_PREFERENCES,
   );
 
+  // Records without settings mean damage at the next launch.
+  database.beforeFirstCommit((writeValue) => writeValue(SETTINGS_KEY, settings.getSnapshot()));
+
   return {
     settings,
     preferences,
@@ -51,7 +55,7 @@ export async function openSettingsStore(database: Database): Promise<SettingsSto
   };
 }
 
-function createStoredValue<Value>(
+function createStoredValue<Value extends object>(
   database: Database,
   key: string,
   initialValue: Value,
@@ -63,7 +67,7 @@ function createStoredValue<Value>(
     subscribe,
     update: (changes) =>
       database.writeValues(async (writeValue) => {
-        const value = { ...getSnapshot(), ...changes };
+        const value = { ...getSnapshot(), ...getChangedFields(getSnapshot(), changes) };
         await writeValue(key, value);
         setSnapshot(value);
       }),

@@ -1,8 +1,8 @@
 import type { DeviceServices } from '../device/deviceServices';
-import { isNewPatientDraft } from '../drafts/draft';
-import { openDraftStore } from '../drafts/draftStore';
+import { isObsoleteDraft, type RecordLookup } from '../drafts/draft';
+import { type DraftStore, openDraftStore } from '../drafts/draftStore';
 import { findEntry } from '../records/patientIndex';
-import { openRecordStore } from '../records/recordStore';
+import { openRecordStore, type RecordStore } from '../records/recordStore';
 import { createRecovery } from '../recovery/recovery';
 import { openSettingsStore } from '../settings-store/settingsStore';
 import { type DatabaseServices, openDatabase } from '../storage/database';
@@ -15,17 +15,38 @@ export async function openStores(services: DatabaseServices & Pick<DeviceService
   const settingsStore = await openSettingsStore(database);
   const draftStore = await openDraftStore(database);
   const recordStore = await openRecordStore(database, services.clock, draftStore.removeDrafts);
-  const stores = { database, settingsStore, draftStore, recordStore };
+  const loadedRecords = createRecordLookup(recordStore);
 
   if (database.status.getSnapshot() === 'ready') {
-    // An editor can put a draft just after the commit that deleted its patient.
-    const index = recordStore.index.getSnapshot();
     for (const draft of draftStore.drafts.getSnapshot()) {
-      if (!isNewPatientDraft(draft) && !findEntry(index, draft.patientId)) {
-        await draftStore.discardDraft(draft.recordId);
-      }
+      if (isObsoleteDraft(draft, loadedRecords)) await draftStore.discardDraft(draft.recordId);
     }
   }
 
+  const stores = {
+    database,
+    settingsStore,
+    draftStore: ignoreObsoleteDrafts(draftStore, loadedRecords),
+    recordStore,
+  };
   return { ...stores, recovery: createRecovery(stores) };
+}
+
+/** Looks in memory only. Saving a note loads its patient's notes, so it finds a note just saved. */
+function createRecordLookup({ index, loadedNotes }: RecordStore): RecordLookup {
+  return {
+    hasPatient: (patientId) => findEntry(index.getSnapshot(), patientId) !== undefined,
+    hasNote: (patientId, noteId) =>
+      (loadedNotes.getSnapshot().get(patientId) ?? []).some((note) => note.id === noteId),
+  };
+}
+
+/** An editor can put a draft just after the commit that saved its record or deleted its patient. */
+function ignoreObsoleteDrafts(draftStore: DraftStore, records: RecordLookup): DraftStore {
+  return {
+    ...draftStore,
+    putDraft(draft) {
+      if (!isObsoleteDraft(draft, records)) draftStore.putDraft(draft);
+    },
+  };
 }

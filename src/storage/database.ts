@@ -22,11 +22,15 @@ export type DatabaseStatus = 'ready' | 'damaged' | 'newerFormat';
 
 /** Writes one small value outside the manifest. */
 export type ValueWriter = (key: string, value: unknown) => Promise<void>;
+type ValueWriteTask = (writeValue: ValueWriter) => Promise<void>;
 
-/** Atomic commits over `Storage`. Every method runs in one serial queue. */
+/**
+ * Atomic commits over `Storage`. Every method runs in one serial queue, so a task that awaits
+ * another method deadlocks.
+ */
 export interface Database {
   status: Observable<DatabaseStatus>;
-  /** Runs `task` on one consistent state. No commit starts until it settles. */
+  /** Runs `task` on one consistent state. Rejects unless the status is `ready`. */
   read<Result>(task: (reader: PartitionReader) => Promise<Result>): Promise<Result>;
   /** Stores everything that `task` writes, or nothing. */
   commit<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
@@ -34,7 +38,9 @@ export interface Database {
   readValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null>;
   /** Like `readValue`, but a missing value is damage unless the app is freshly installed. */
   readRequiredValue<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null>;
-  writeValues(task: (writeValue: ValueWriter) => Promise<void>): Promise<void>;
+  writeValues(task: ValueWriteTask): Promise<void>;
+  /** Registers `task` to write required values before the first commit of a fresh install. */
+  beforeFirstCommit(task: ValueWriteTask): void;
   /** Returns the rows of `tableName` that can still be read and match `schema`. Writes nothing. */
   salvageRows<Row>(tableName: string, schema: z.ZodType<Row>): Promise<Row[]>;
   /** Replaces a damaged database with what `task` writes, and ends the block on writes. */
@@ -54,14 +60,14 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
   const status = createObservable<DatabaseStatus>('ready');
   const enqueue = createSerialQueue();
   const writeValue: ValueWriter = (key, value) => writeJsonValue(storage, key, value);
+  const firstCommitTasks: ValueWriteTask[] = [];
 
   const guardRead: ReadGuard = async (read) => {
     try {
       return await read();
     } catch (error) {
-      if (status.getSnapshot() === 'ready') {
-        status.setSnapshot(error instanceof NewerFormatError ? 'newerFormat' : 'damaged');
-      }
+      if (error instanceof NewerFormatError) status.setSnapshot('newerFormat');
+      else if (status.getSnapshot() === 'ready') status.setSnapshot('damaged');
       throw error;
     }
   };
@@ -113,12 +119,18 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
     status,
 
     read: (task) =>
-      enqueue(() => task(createPartitionReader(storage, manifest ?? EMPTY_MANIFEST, guardRead))),
+      enqueue(async () => {
+        if (status.getSnapshot() !== 'ready') {
+          throw new StorageReadError(`Database status is "${status.getSnapshot()}"`);
+        }
+        return task(createPartitionReader(storage, manifest ?? EMPTY_MANIFEST, guardRead));
+      }),
 
     commit: (task) =>
       enqueue(async () => {
         assertStatus('ready');
         if (manifest === null) {
+          for (const firstCommitTask of firstCommitTasks) await firstCommitTask(writeValue);
           // With a manifest stored before the first chunk, chunks without one always mean damage.
           await writeManifest(storage, EMPTY_MANIFEST);
           manifest = EMPTY_MANIFEST;
@@ -146,7 +158,18 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
         await task(writeValue);
       }),
 
-    salvageRows: (tableName, schema) => enqueue(() => salvageRows(storage, tableName, schema)),
+    beforeFirstCommit(task) {
+      firstCommitTasks.push(task);
+    },
+
+    salvageRows: (tableName, schema) =>
+      enqueue(async () => {
+        // The manifest in memory comes first, because iOS can return one whose write failed.
+        const readableManifest =
+          manifest ?? (await guardRead(() => readManifest(storage)).catch(() => null));
+        if (status.getSnapshot() === 'newerFormat') return [];
+        return salvageRows(storage, readableManifest, tableName, schema);
+      }),
 
     rebuild: (task) =>
       enqueue(async () => {

@@ -2,19 +2,20 @@ import type { z } from 'zod';
 
 import type { Storage } from '../device/deviceServices';
 import { parseChunkKey, type PartitionLocation, readPartitionRows } from './chunks';
-import { readManifest } from './manifest';
+import type { Manifest } from './manifest';
 
 /**
- * Returns the valid rows of every partition of `tableName` that can still be read. Without a
- * readable manifest it reads every stored version, so a row can appear more than once.
+ * Returns the valid rows of every partition of `tableName` that can still be read. When
+ * `manifest` is null it reads every stored version, so a row can appear more than once.
  */
 export async function salvageRows<Row>(
   storage: Storage,
+  manifest: Manifest | null,
   tableName: string,
   schema: z.ZodType<Row>,
 ): Promise<Row[]> {
   const partitions = [];
-  for (const location of await findPartitions(storage)) {
+  for (const location of await findPartitions(storage, manifest)) {
     if (!location.partitionName.startsWith(`${tableName}/`)) continue;
     partitions.push(...(await readPartitionRows(storage, [location]).catch(() => [])));
   }
@@ -24,8 +25,10 @@ export async function salvageRows<Row>(
   });
 }
 
-async function findPartitions(storage: Storage): Promise<PartitionLocation[]> {
-  const manifest = await readManifest(storage).catch(() => null);
+async function findPartitions(
+  storage: Storage,
+  manifest: Manifest | null,
+): Promise<PartitionLocation[]> {
   if (manifest) {
     return Object.entries(manifest.partitions).map(([partitionName, version]) => ({
       partitionName,

@@ -17,7 +17,7 @@ export interface PartitionReader {
 }
 
 export interface Transaction extends PartitionReader {
-  /** Stores `rows` under new keys. They become the partition only when the commit succeeds. */
+  /** Stores `rows` under new keys. Reads return them only after the commit succeeds. */
   writePartition(partitionName: string, rows: readonly unknown[]): Promise<void>;
   /** Gives the commit a new `dataVersion`, and returns it. */
   markDataChanged(): string;

@@ -11,6 +11,8 @@ export interface StorageOperation {
 export class FakeStorage implements Storage {
   readonly operations: StorageOperation[] = [];
   rejectsWrites = false;
+  /** Fails each operation for which it returns true. */
+  shouldFail: (operation: StorageOperation) => boolean = () => false;
   private remainingOperationCount = Infinity;
 
   constructor(readonly values = new Map<string, string>()) {}
@@ -21,7 +23,7 @@ export class FakeStorage implements Storage {
   }
 
   /** Returns the storage that the next process would see. */
-  restart() {
+  restart(): FakeStorage {
     return new FakeStorage(new Map(this.values));
   }
 
@@ -60,9 +62,10 @@ export class FakeStorage implements Storage {
     }
   }
 
-  private beginOperation(operation: StorageOperation) {
+  protected beginOperation(operation: StorageOperation) {
     if (this.remainingOperationCount-- <= 0) throw new Error('The process has stopped');
     if (this.rejectsWrites && operation.type === 'write') throw new Error('The disk is full');
+    if (this.shouldFail(operation)) throw new Error(`Injected ${operation.type} failure`);
     this.operations.push(operation);
   }
 }
