@@ -8,6 +8,11 @@
   outline: none;
 }
 
+input[type='date']:focus-within {
+  outline: 2px solid var(--primary);
+  outline-offset: -2px;
+}
+
 /*
  * A page cannot set env(safe-area-inset-*) for an iframe. SafeAreaProvider reads the insets from
  * the padding of a hidden element that uses those variables, so the frame sets that padding.

@@ -36,6 +36,9 @@
   position: relative;
   overflow: hidden;
   border-radius: 47px;
+  /* Covers the antialiased edge of a scaled screen. */
+  outline: 2px solid #070908;
+  outline-offset: -1px;
   background: var(--background);
 }
 

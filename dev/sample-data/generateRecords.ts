@@ -27,8 +27,8 @@ export interface GeneratorOptions {
   firstPatientNoteCount?: number;
 }
 
-// Coprime with the scenario count, so that a small clinic also has a mix of scenarios.
-const SCENARIO_INDEX_STEP = 37;
+// Coprime with the scenario count. Spreads each scenario over the patients and the name groups.
+const SCENARIO_INDEX_STEP = 47;
 const MAX_HISTORY_DAY_COUNT = 10 * 365;
 const NOTE_TIME_OF_DAY_MILLISECONDS = 9 * 60 * 60 * 1000;
 
