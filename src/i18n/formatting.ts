@@ -19,3 +19,8 @@ export function toDuration(dayCount: number): Duration {
   if (dayCount < 731) return { count: Math.floor(dayCount / 30.4), unit: 'month' };
   return { count: Math.floor(dayCount / 365.25), unit: 'year' };
 }
+
+/** How an editor or a confirmation names a patient. */
+export function describePatient(patient: { name: string; fileNumber: string }): string {
+  return joinParts([patient.name, patient.fileNumber]);
+}

@@ -1,10 +1,23 @@
 import { Children, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { Text } from './Text';
+
 const CARD_CLASS = 'overflow-hidden rounded-card border border-border bg-surface';
 
 export function Card({ children, className = '' }: { children: ReactNode; className?: string }) {
   return <View className={`${CARD_CLASS} p-4 ${className}`}>{children}</View>;
+}
+
+/** Stands in for a list without rows. */
+export function EmptyCard({ text }: { text: string }) {
+  return (
+    <Card>
+      <Text color="textSecondary" className="py-2 text-center">
+        {text}
+      </Text>
+    </Card>
+  );
 }
 
 /** A card whose children are rows with a divider between them. */

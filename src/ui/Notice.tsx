@@ -29,7 +29,11 @@ export function Notice({ icon, tone, text, detail, onPress, actions, accessory }
     <View className="min-h-11 flex-row items-center gap-2.5">
       <Icon icon={icon} color={color} size={18} />
       <View className="flex-1 py-2.5">
-        <Text variant="label" color={color} className="text-left">
+        <Text
+          variant={accessory && detail ? 'subheading' : 'label'}
+          color={color}
+          className="text-left"
+        >
           {text}
         </Text>
         {detail && (

@@ -37,3 +37,11 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
     </View>
   );
 }
+
+export function CenteredSpinner() {
+  return (
+    <View className="grow items-center justify-center py-6">
+      <Spinner />
+    </View>
+  );
+}
