@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+
+import { useStrings } from '../i18n/I18nContext';
+import { useObservable } from '../state/useObservable';
+import { Button } from '../ui/Button';
+import { FieldMessage } from '../ui/Field';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Screen, useBottomPadding } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { useAnnouncement } from '../ui/useAnnouncement';
+import { useDraftStore } from './DraftStoreContext';
+
+interface EditorScreenProps {
+  title: string;
+  subtitle?: string;
+  isDirty: boolean;
+  isSaving: boolean;
+  hasSaveFailed: boolean;
+  onSave: () => void;
+  scrollRef: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame of both editors. Save stays in the header, and the fields scroll clear of the keyboard. */
+export function EditorScreen(props: EditorScreenProps) {
+  const { title, subtitle, isDirty, isSaving, hasSaveFailed, onSave, scrollRef, children } = props;
+  const strings = useStrings().common;
+  const paddingBottom = useBottomPadding();
+  useAnnouncement(hasSaveFailed ? strings.couldNotSave : undefined);
+
+  return (
+    <Screen>
+      <View className="flex-row items-center gap-3 px-5 py-2">
+        <TextButton label={strings.cancel} textVariant="subheading" onPress={() => router.back()} />
+        <View className="flex-1">
+          <Text
+            role="heading"
+            aria-level={1}
+            variant="subheading"
+            maxFontSizeMultiplier={1.3}
+            className="text-center"
+          >
+            {title}
+          </Text>
+          {subtitle && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+              numberOfLines={2}
+              className="text-center"
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <Button label={strings.save} size="small" isBusy={isSaving} onPress={onSave} />
+      </View>
+
+      {hasSaveFailed && (
+        <View role="alert" className="px-5 pb-2">
+          <Notice
+            icon={CircleAlert}
+            tone="danger"
+            text={strings.couldNotSave}
+            detail={strings.formKept}
+          />
+        </View>
+      )}
+
+      {/* An edge-to-edge Android window does not resize for the keyboard. iOS adjusts the insets. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        className="flex-1"
+      >
+        <ScrollView
+          ref={scrollRef}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+        >
+          <View className="gap-3.5 px-5 pt-1" style={{ paddingBottom }}>
+            {children}
+            {isDirty && <DraftStatus />}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+function DraftStatus() {
+  const strings = useStrings().drafts;
+  const writeStatus = useObservable(useDraftStore().writeStatus);
+
+  if (writeStatus === 'failed') return <FieldMessage tone="warning" text={strings.notKept} />;
+  return (
+    <View className="flex-row items-center justify-center gap-2">
+      <Icon icon={Check} color="textSecondary" size={16} />
+      <Text variant="caption" color="textSecondary" className="shrink">
+        {strings.kept}
+      </Text>
+    </View>
+  );
+}
