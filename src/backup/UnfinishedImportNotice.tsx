@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+
+import { useStrings } from '../i18n/I18nContext';
+import { Notice } from '../ui/Notice';
+import { routes } from '../ui/routes';
+import { useImportSession } from './ImportSessionContext';
+
+export function UnfinishedImportNotice() {
+  const strings = useStrings();
+  const importSession = useImportSession();
+
+  return (
+    <Notice
+      icon={Download}
+      tone="primary"
+      text={strings.import.unfinished}
+      actions={[
+        { label: strings.drafts.resume, onPress: () => router.navigate(routes.import) },
+        { label: strings.drafts.discard, onPress: importSession.discard },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { useDeviceServices } from '../device/DeviceServicesContext';
+import { useStrings } from '../i18n/I18nContext';
+import { type RecordSet, type RecordSource, toRecordSource } from '../records/recordSet';
+import { useRecordStore } from '../records/RecordStoreContext';
+import { toTimestamp } from '../records/versioning';
+import { useSettingsStore } from '../settings-store/SettingsStoreContext';
+import { ignoreError } from '../state/ignoreError';
+import { useExclusiveTask } from '../state/useExclusiveTask';
+import { useIsMounted } from '../state/useIsMounted';
+import { showToast } from '../ui/toast';
+import { useConfirm } from '../ui/useConfirm';
+import { useProgressDialog } from '../ui/useProgressDialog';
+import { getBackupFileName, MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from './backupFormat';
+import { type ExportSummary, writeBackup } from './writeBackup';
+
+/** Returns the two exports. Each warns, writes the file, opens the share sheet and reports. */
+export function useExport() {
+  const { backup: strings, common } = useStrings();
+  const { backupFiles, clock } = useDeviceServices();
+  const recordStore = useRecordStore();
+  const { settings, preferences } = useSettingsStore();
+  const confirm = useConfirm();
+  const runWithProgress = useProgressDialog();
+  const isMounted = useIsMounted();
+  const { runTask } = useExclusiveTask();
+
+  /** Resolves null when the app locked first, because the share sheet would show above the lock. */
+  async function writeAndShare(readRecords: typeof recordStore.readAll, isPartial: boolean) {
+    const now = clock.now();
+    const file = backupFiles.createExport(getBackupFileName(clock.toLocalTime(now), isPartial));
+    try {
+      const result = await runWithProgress(strings.exporting, (onProgress) =>
+        readRecords(async (source: RecordSource, dataVersion) => ({
+          summary: await writeBackup(source, toTimestamp(now), file, onProgress),
+          dataVersion,
+        })),
+      );
+      if (!isMounted()) {
+        file.discard();
+        return null;
+      }
+      await file.share(strings.export);
+      return result;
+    } catch (error) {
+      file.discard();
+      throw error;
+    }
+  }
+
+  async function recordExport(exportedDataVersion: string | null) {
+    await settings.update({ lastExportAt: toTimestamp(clock.now()) });
+    await preferences.update({ exportedDataVersion, isExportUnconfirmed: true });
+  }
+
+  async function reportExport(
+    { patientCount, noteCount, byteCount }: ExportSummary,
+    isPartial: boolean,
+  ) {
+    showToast({
+      title: isPartial ? strings.exportedPartial : strings.exported,
+      detail: common.formatRecordCounts(patientCount, noteCount),
+    });
+    if (byteCount <= MAX_BACKUP_BYTES) return;
+
+    await confirm({
+      title: strings.tooLargeTitle,
+      text: strings.tooLargeText(MAX_BACKUP_MEGABYTES),
+      confirmLabel: common.done,
+      cancelLabel: null,
+    });
+  }
+
+  async function runExport(readRecords: typeof recordStore.readAll, isPartial: boolean) {
+    const isConfirmed = await confirm({
+      title: strings.warningTitle,
+      text: strings.warningText,
+      confirmLabel: strings.createFile,
+    });
+    if (!isConfirmed) return;
+
+    const result = await writeAndShare(readRecords, isPartial).catch(() => {
+      showToast({ title: strings.exportFailed, detail: common.nothingChanged, tone: 'danger' });
+      return null;
+    });
+    if (!result) return;
+
+    // After a failed write the export does not count as a backup, and the reminder stays.
+    if (!isPartial) await recordExport(result.dataVersion).catch(ignoreError);
+    await reportExport(result.summary, isPartial);
+  }
+
+  return {
+    exportAll: () => runTask(() => runExport(recordStore.readAll, false)),
+    /** For the readable records of a damaged database. It does not count as a backup. */
+    exportPartial: (records: RecordSet) =>
+      runTask(() => runExport((task) => task(toRecordSource(records), null), true)),
+  };
+}

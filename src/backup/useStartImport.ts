@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+
+import { useDeviceServices } from '../device/DeviceServicesContext';
+import { useToday } from '../device/TodayContext';
+import { useStrings } from '../i18n/I18nContext';
+import { useAppLock } from '../lock/AppLockContext';
+import { useExclusiveTask } from '../state/useExclusiveTask';
+import { routes } from '../ui/routes';
+import { showToast } from '../ui/toast';
+import { useImportSession } from './ImportSessionContext';
+
+/** Returns a function that opens the file chooser, then the import screen. Cancelling is silent. */
+export function useStartImport() {
+  const strings = useStrings().import;
+  const { backupFiles } = useDeviceServices();
+  const today = useToday();
+  const importSession = useImportSession();
+  const appLock = useAppLock();
+  const { runTask } = useExclusiveTask();
+
+  async function startImport() {
+    const file = await backupFiles.pickFile().catch(() => {
+      showToast({ title: strings.couldNotOpen, detail: strings.dataUnchanged, tone: 'danger' });
+      return null;
+    });
+    if (!file) return;
+
+    importSession.readFile(file, today);
+    // When the app locked behind the chooser, the list offers the import after the unlock.
+    if (!appLock.state.getSnapshot().isLocked) router.navigate(routes.import);
+  }
+
+  return () => runTask(startImport);
+}
