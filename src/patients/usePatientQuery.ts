@@ -1,0 +1,60 @@
+import { useMemo, useState } from 'react';
+
+import { useToday } from '../device/TodayContext';
+import { usePatientIndex } from '../records/RecordStoreContext';
+import { filterEntries, type PatientFilter, searchEntries } from '../records/search';
+import { useSettingsStore } from '../settings-store/SettingsStoreContext';
+import { ignoreError } from '../state/ignoreError';
+import { useDebouncedValue } from '../state/useDebouncedValue';
+
+const SEARCH_DELAY_MS = 200;
+
+export type PatientQuery = ReturnType<typeof usePatientQuery>;
+
+/** The list's search text and chip, and the patients that match them. */
+export function usePatientQuery() {
+  const { preferences } = useSettingsStore();
+  const { entries } = usePatientIndex();
+  const today = useToday();
+  const [typedText, setTypedText] = useState('');
+  const [selectedFilter, setSelectedFilter] = useState<PatientFilter>(
+    preferences.getSnapshot().initialFilter,
+  );
+
+  // Clearing the field needs no delay.
+  const debouncedText = useDebouncedValue(typedText, SEARCH_DELAY_MS);
+  const searchText = typedText === '' ? '' : debouncedText.trim();
+  const matches = useMemo(
+    () => filterEntries(searchEntries(entries, searchText), today),
+    [entries, searchText, today],
+  );
+
+  // Once the last patient without a date has one, the list returns to the Active chip.
+  if (selectedFilter === 'noDate' && searchText === '' && matches.noDate.length === 0)
+    setSelectedFilter('active');
+
+  function selectFilter(filter: PatientFilter) {
+    setSelectedFilter(filter);
+    if (
+      (filter === 'all' || filter === 'active') &&
+      filter !== preferences.getSnapshot().initialFilter
+    ) {
+      // Only the chip that the next launch opens on depends on this write.
+      preferences.update({ initialFilter: filter }).catch(ignoreError);
+    }
+  }
+
+  return {
+    hasPatients: entries.length > 0,
+    typedText,
+    searchText,
+    filter: selectedFilter,
+    matches,
+    setTypedText,
+    selectFilter,
+    clearFilters() {
+      setTypedText('');
+      selectFilter('all');
+    },
+  };
+}
