@@ -1,16 +1,19 @@
 import '../global.css';
 
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 
 import type { DeviceServices } from './device/deviceServices';
-import { DeviceServicesContext } from './device/DeviceServicesContext';
+import { AppProviders } from './shell/AppProviders';
+
+SplashScreen.preventAutoHideAsync();
 
 const routeContext = require.context('../app');
 
 export function App({ deviceServices }: { deviceServices: DeviceServices }) {
   return (
-    <DeviceServicesContext value={deviceServices}>
+    <AppProviders deviceServices={deviceServices}>
       <ExpoRoot context={routeContext} />
-    </DeviceServicesContext>
+    </AppProviders>
   );
 }

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../state/createRequiredContext';
+import type { DatabaseStatus } from '../storage/database';
+
+export const [DatabaseStatusContext, useDatabaseStatus] =
+  createRequiredContext<DatabaseStatus>('DatabaseStatusContext');
