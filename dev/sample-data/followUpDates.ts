@@ -31,7 +31,7 @@ export const SCENARIOS = SCENARIO_COUNTS.flatMap(([scenario, count]) =>
 const CLINIC_WEEKDAY_INDEXES = [1, 2, 4];
 
 /** The clinic days that each kind of date is picked from. */
-export interface ClinicCalendar {
+interface ClinicCalendar {
   today: CalendarDate;
   recentDays: CalendarDate[];
   pastDays: CalendarDate[];
@@ -56,7 +56,7 @@ export function createClinicCalendar(today: CalendarDate): ClinicCalendar {
   };
 }
 
-export interface FollowUpDates {
+interface FollowUpDates {
   nextFollowUp: CalendarDate | null;
   /** The date of the newest note. */
   lastNoteDate: CalendarDate;
