@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 
 import { useStrings } from '../i18n/I18nContext';
-import { useOfferLock } from '../lock/useOfferLock';
 import { useExclusiveTask } from '../state/useExclusiveTask';
 import { useIsMounted } from '../state/useIsMounted';
 import { routes } from '../ui/routes';
@@ -20,7 +19,6 @@ export function useApplyImport(backup: Backup) {
   const confirm = useConfirm();
   const runWithProgress = useProgressDialog();
   const trySave = useTrySave();
-  const offerLock = useOfferLock();
   const isMounted = useIsMounted();
   const { runTask } = useExclusiveTask();
 
@@ -40,10 +38,7 @@ export function useApplyImport(backup: Backup) {
       );
       showToast({ title: strings.import.imported, detail: describeResult(summary, strings) });
     });
-    if (!isImported || !isMounted()) return;
-
-    router.dismissTo(routes.list);
-    await offerLock();
+    if (isImported && isMounted()) router.dismissTo(routes.list);
   }
 
   return (mode: ImportMode, preview: ImportSummary) => runTask(() => applyImport(mode, preview));

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { useStrings } from '../i18n/I18nContext';
@@ -13,6 +13,7 @@ import { Notice } from '../ui/Notice';
 import { Screen, useBottomPadding } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { hideToast } from '../ui/toast';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useDraftStore } from './DraftStoreContext';
 
@@ -33,6 +34,9 @@ export function EditorScreen(props: EditorScreenProps) {
   const strings = useStrings().common;
   const paddingBottom = useBottomPadding();
   useAnnouncement(hasSaveFailed ? strings.couldNotSave : undefined);
+
+  // A toast would cover the fields, and its Undo would change the record under the form.
+  useEffect(hideToast, []);
 
   return (
     <Screen>

@@ -181,7 +181,7 @@ export const en = {
     clearDate: 'Clear date',
     dueCount: (count: number) => `${formatCount(count)} due`,
     othersDue: (count: number) =>
-      count === 0 ? 'No one else due that day' : `${pluralize(count, 'other')} due that day`,
+      count === 0 ? 'No others due that day' : `${pluralize(count, 'other')} due that day`,
     replaces: (date: string) => `replaces ${date}`,
     removes: (date: string) => `Saving clears the date of ${date}.`,
     recordMissed: (date: string) => `Record ${date} as missed`,
@@ -250,7 +250,7 @@ export const en = {
     privacyAndData: 'Privacy and data',
     appLock: 'App lock',
     appLockOn: 'Locks after 1 minute away',
-    appLockOff: 'Use your face, fingerprint or passcode',
+    appLockOff: 'Face, fingerprint or passcode',
     preferences: 'Preferences',
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
@@ -351,7 +351,7 @@ export const en = {
     causes: {
       unreadable: 'The file could not be read.',
       empty: 'The file is empty.',
-      notUtf8: 'The file is not UTF-8 text.',
+      notUtf8: 'The file is not UTF-8 text, or it is damaged.',
       notJson: 'The file is not JSON, or it was cut short.',
       notBackup: 'The file is not a Revisit backup.',
       newerVersion: 'It was made by a newer version of Revisit. Update the app first.',

@@ -361,7 +361,7 @@ export const fr: Strings = {
     causes: {
       unreadable: 'Le fichier n’a pas pu être lu.',
       empty: 'Le fichier est vide.',
-      notUtf8: 'Le fichier n’est pas du texte UTF-8.',
+      notUtf8: 'Le fichier n’est pas du texte UTF-8, ou il est endommagé.',
       notJson: 'Le fichier n’est pas du JSON, ou il est tronqué.',
       notBackup: 'Le fichier n’est pas une sauvegarde Revisit.',
       newerVersion: 'Il vient d’une version plus récente de Revisit. Mettez d’abord l’app à jour.',

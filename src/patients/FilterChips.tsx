@@ -36,7 +36,7 @@ export function FilterChips({ matches, filter, onSelect }: FilterChipsProps) {
                 aria-selected={isSelected}
                 aria-label={`${list.filters[chip]}, ${common.formatCount(count)}`}
                 onPress={() => onSelect(chip)}
-                className={`min-h-[54px] min-w-11 grow items-center justify-center rounded-tile border px-2 py-1.5 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
+                className={`min-h-[54px] min-w-11 grow items-center justify-center rounded-tile border px-1.5 py-1.5 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}
               >
                 <Text
                   variant="subheading"

@@ -10,6 +10,7 @@ import { UnfinishedImportNotice } from '../backup/UnfinishedImportNotice';
 import { DraftNotice } from '../drafts/DraftNotice';
 import { useDraftStore } from '../drafts/DraftStoreContext';
 import { useStrings } from '../i18n/I18nContext';
+import { LockOfferNotice, useCanOfferLock } from '../lock/LockOfferNotice';
 import { getFilteredOutMatches } from '../records/search';
 import { useObservable } from '../state/useObservable';
 import { IconButton } from '../ui/IconButton';
@@ -21,7 +22,10 @@ export function ListNotice({ query }: { query: PatientQuery }) {
   const { hasPatients, searchText, filter, matches, selectFilter } = query;
   const strings = useStrings().list;
   const draft = useLatestDraft();
-  const hasUnfinishedImport = useObservable(useImportSession().state).step !== 'idle';
+  const importSession = useImportSession();
+  const hasUnfinishedImport = useObservable(importSession.state).step !== 'idle';
+  const hasImported = useObservable(importSession.completedCount) > 0;
+  const canOfferLock = useCanOfferLock();
   const isBackupReminderDue = useIsBackupReminderDue();
 
   if (searchText !== '') {
@@ -55,6 +59,7 @@ export function ListNotice({ query }: { query: PatientQuery }) {
 
   if (draft) return <DraftNotice draft={draft} />;
   if (hasUnfinishedImport) return <UnfinishedImportNotice />;
+  if (hasImported && canOfferLock) return <LockOfferNotice />;
   if (isBackupReminderDue && hasPatients) return <BackupReminderNotice />;
   if (matches.noDate.length === 0) return null;
 

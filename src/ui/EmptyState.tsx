@@ -22,12 +22,12 @@ export function CenteredMessage({ illustration, title, text, children }: Centere
         role="heading"
         aria-level={1}
         variant="heading"
-        className="mt-2 max-w-[290px] text-center"
+        className="mt-2 max-w-[270px] text-center"
       >
         {title}
       </Text>
       {text && (
-        <Text color="textSecondary" className="max-w-[300px] text-center">
+        <Text color="textSecondary" className="max-w-[284px] text-center">
           {text}
         </Text>
       )}

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useCallback, useRef, useState } from 're
 import { Keyboard, View } from 'react-native';
 
 import { createRequiredContext } from '../state/createRequiredContext';
+import { hideToast } from './toast';
 
 export const OVERLAY_ANIMATION_MS = 180;
 
@@ -46,6 +47,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
           resolve(result);
         });
         Keyboard.dismiss();
+        hideToast();
         setOverlays((list) => [...list, { id, element, isClosing: false }]);
       }),
     [],
