@@ -1,6 +1,7 @@
 import { getChangedFields } from '../records/versioning';
 import { createObservable, type Observable } from '../state/observable';
-import type { Database, ValueWriter } from '../storage/database';
+import type { Database } from '../storage/database';
+import type { ValueWriter } from '../storage/jsonValues';
 import {
   DEFAULT_PREFERENCES,
   DEFAULT_SETTINGS,

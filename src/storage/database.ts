@@ -5,7 +5,7 @@ import { ignoreError } from '../state/ignoreError';
 import { createObservable, type Observable } from '../state/observable';
 import { getListedChunkKeys, parseChunkKey, removeUnlistedChunks } from './chunks';
 import { NewerFormatError, StorageReadError, WritesBlockedError } from './errors';
-import { readJsonValue, writeJsonValue } from './jsonValues';
+import { createValueWriter, readJsonValue, type ValueWriter } from './jsonValues';
 import { EMPTY_MANIFEST, type Manifest, readManifest, writeManifest } from './manifest';
 import { salvageRows } from './salvage';
 import { createSerialQueue } from './serialQueue';
@@ -17,11 +17,9 @@ import {
   type Transaction,
 } from './transaction';
 
-/** Any status but `ready` blocks writes: on iOS, a write makes a passing read error permanent. */
+/** Any status but `ready` blocks writes: on iOS, a write makes a transient read error permanent. */
 export type DatabaseStatus = 'ready' | 'damaged' | 'newerFormat';
 
-/** Writes one small value outside the manifest. */
-export type ValueWriter = (key: string, value: unknown) => Promise<void>;
 type ValueWriteTask = (writeValue: ValueWriter) => Promise<void>;
 
 /**
@@ -59,7 +57,7 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
   const { storage, storageMarker, generateId } = services;
   const status = createObservable<DatabaseStatus>('ready');
   const enqueue = createSerialQueue();
-  const writeValue: ValueWriter = (key, value) => writeJsonValue(storage, key, value);
+  const writeValue = createValueWriter(storage);
   const firstCommitTasks: ValueWriteTask[] = [];
 
   const guardRead: ReadGuard = async (read) => {
@@ -101,7 +99,7 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
 
     // The commit point. After a failure here nothing is removed, because iOS can later return a
     // manifest whose write failed.
-    await writeManifest(storage, pending.nextManifest);
+    await writeManifest(writeValue, pending.nextManifest);
     manifest = pending.nextManifest;
     pending.commitCallbacks.forEach((callback) => callback());
 
@@ -132,7 +130,7 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
         if (manifest === null) {
           for (const firstCommitTask of firstCommitTasks) await firstCommitTask(writeValue);
           // With a manifest stored before the first chunk, chunks without one always mean damage.
-          await writeManifest(storage, EMPTY_MANIFEST);
+          await writeManifest(writeValue, EMPTY_MANIFEST);
           manifest = EMPTY_MANIFEST;
         }
         return runCommit(manifest, task);

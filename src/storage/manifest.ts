@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Storage } from '../device/deviceServices';
 import { NewerFormatError, StorageReadError } from './errors';
-import { readJsonValue, writeJsonValue } from './jsonValues';
+import { readJsonValue, type ValueWriter } from './jsonValues';
 
 const MANIFEST_KEY = 'manifest';
 const FORMAT_VERSION = 1;
@@ -43,6 +43,6 @@ export async function readManifest(storage: Storage): Promise<Manifest | null> {
   return result.data;
 }
 
-export function writeManifest(storage: Storage, manifest: Manifest): Promise<void> {
-  return writeJsonValue(storage, MANIFEST_KEY, manifest);
+export function writeManifest(writeValue: ValueWriter, manifest: Manifest): Promise<void> {
+  return writeValue(MANIFEST_KEY, manifest);
 }

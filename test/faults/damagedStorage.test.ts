@@ -57,6 +57,8 @@ async function launchAndAttemptWrites(storage) {
   return stores;
 }
 
+const getDataKeys = (values) => [...values.keys()].filter((key) => key !== 'indexFlush');
+
 const getWrites = ({ operations }) =>
   operations.filter(({ type }) => type === 'write' || type === 'remove');
 
@@ -75,7 +77,7 @@ describe.each(PLATFORMS)('on %s', (_platform, Storage) => {
     beforeEach(async () => {
       const intactValues = (await createStorage(new Storage())).values;
       launches = [];
-      for (const key of intactValues.keys()) {
+      for (const key of getDataKeys(intactValues)) {
         const values = new Map(intactValues);
         damageValue(values, key);
         launches.push({ key, stores: await launchAndAttemptWrites(new Storage(values)) });
@@ -117,7 +119,7 @@ describe.each(PLATFORMS)('on %s', (_platform, Storage) => {
 test('on iOS, a restart clears a transient read error of any key and loses nothing', async () => {
   const intactStorage = await createStorage(new FakeIosStorage());
 
-  for (const key of intactStorage.values.keys()) {
+  for (const key of getDataKeys(intactStorage.values)) {
     const storage = intactStorage.restart();
     storage.failNextRead(key);
     const stores = await launchAndAttemptWrites(storage);

@@ -168,3 +168,31 @@ test('when iOS returns a manifest whose write failed, its chunks are still store
 
   expect(await readRecords(await openTestStores(stores))).toEqual(backup);
 });
+
+describe('on iOS, after a first write that stored the file but not the key index', () => {
+  async function retryAfterIndexFailure(failedKey, write) {
+    const stores = await openTestStores({ storage: new FakeIosStorage() });
+    const { storage } = stores;
+    storage.shouldFail = ({ key }) => !key && storage.operations.at(-1).key === failedKey;
+    await expect(write(stores)).rejects.toThrow();
+    storage.shouldFail = () => false;
+    await write(stores);
+    return restartStores(stores);
+  }
+
+  test('a retry stores the settings', async () => {
+    const stores = await retryAfterIndexFailure('settings', ({ settingsStore }) =>
+      settingsStore.settings.update({ appLockEnabled: true }),
+    );
+
+    expect(stores.settingsStore.settings.getSnapshot().appLockEnabled).toBe(true);
+  });
+
+  test('a retry stores the manifest', async () => {
+    const stores = await retryAfterIndexFailure('manifest', ({ recordStore }) =>
+      recordStore.replaceAll({ patients: [], notes: [] }),
+    );
+
+    expect(stores.database.status.getSnapshot()).toBe('ready');
+  });
+});

@@ -9,7 +9,7 @@ import type { Model, UndoRecord } from './model';
 
 /** Random arguments, of which each operation takes what it needs. */
 export interface OperationInput {
-  /** Selects a patient, note, draft or backup, modulo their count. */
+  /** Selects a patient, note, draft, backup or change, modulo their count. */
   targetIndex: number;
   name: string;
   text: string;
@@ -18,7 +18,7 @@ export interface OperationInput {
   status: 'active' | 'completed';
 }
 
-export interface LastChange {
+export interface UndoableChange {
   changes: FollowUpChange[];
   undoRecords: UndoRecord[];
 }
@@ -28,7 +28,8 @@ export interface OperationContext extends OperationInput {
   now: number;
   newId: string;
   backups: RecordSet[];
-  lastChange?: LastChange;
+  /** Newest first. */
+  undoableChanges: UndoableChange[];
 }
 
 export interface Operation {
@@ -179,14 +180,17 @@ export const OPERATION_BUILDERS: Record<string, OperationBuilder> = {
     };
   },
 
-  undo: ({ model, lastChange, now }) =>
-    lastChange && {
-      run: ({ recordStore }) => recordStore.undo(lastChange.changes),
-      successModel: lastChange.undoRecords.reduce(
+  undo({ model, undoableChanges, targetIndex, now }) {
+    const change = selectItem(undoableChanges.slice(0, 3), targetIndex);
+    if (!change) return undefined;
+    return {
+      run: ({ recordStore }) => recordStore.undo(change.changes),
+      successModel: change.undoRecords.reduce(
         (undoneModel, undoRecord) => models.undoChange(undoneModel, undoRecord, now),
         model,
       ),
-    },
+    };
+  },
 
   merge: buildImport('merge'),
   replaceAll: buildImport('replace'),

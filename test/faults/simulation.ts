@@ -7,10 +7,10 @@ import type { FakeStorage } from '../fakes/fakeStorage';
 import { openTestStores, readRecords, sortRecordsById, type TestStores } from '../testStores';
 import { EMPTY_MODEL, getListRows, launchModel, type Model } from './model';
 import {
-  type LastChange,
   type Operation,
   OPERATION_BUILDERS,
   type OperationInput,
+  type UndoableChange,
 } from './operations';
 
 export interface Fault {
@@ -35,7 +35,7 @@ export class Simulation {
   private failedModels: Model[] = [];
   /** What the next launch may find instead of `model`. */
   private alternativeModels: Model[] = [];
-  private lastChange?: LastChange;
+  private readonly undoableChanges: UndoableChange[] = [];
 
   private constructor(
     private stores: TestStores,
@@ -69,7 +69,6 @@ export class Simulation {
 
   private async launchStores(storage: FakeStorage) {
     this.stores = await openTestStores({ ...this.stores, storage });
-    this.lastChange = undefined;
     expect(this.stores.database.status.getSnapshot()).toBe('ready');
 
     const actualState = await readState(this.stores);
@@ -83,9 +82,9 @@ export class Simulation {
   private async runOperation({ operationName, input, fault }: Step, newId: string) {
     if (fault?.type === 'readError') await this.launchWithUnreadableKey(fault.index);
 
-    const { model, backups, lastChange } = this;
+    const { model, backups, undoableChanges } = this;
     const now = this.stores.clock.now();
-    const context = { ...input, model, now, newId, backups, lastChange };
+    const context = { ...input, model, now, newId, backups, undoableChanges };
     const operation = OPERATION_BUILDERS[operationName](context);
     if (operation) await this.runWithFault(operation, fault);
 
@@ -120,7 +119,9 @@ export class Simulation {
       this.alternativeModels = [];
     }
     this.model = successModel;
-    if (undoRecords) this.lastChange = { changes: result as FollowUpChange[], undoRecords };
+    if (undoRecords) {
+      this.undoableChanges.unshift({ changes: result as FollowUpChange[], undoRecords });
+    }
   }
 
   private async launchWithUnreadableKey(keyIndex: number) {
