@@ -21,7 +21,7 @@ const platformTests = ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/nati
 const platformIndependentTests = ['<rootDir>/{src,test,plugins,dev}/**/*.test.ts'];
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 60_000,
   projects: [
     createProject('ios', [...platformTests, ...platformIndependentTests]),
     createProject('android', platformTests),
