@@ -18,8 +18,15 @@ export const DEFAULT_SETTINGS: Settings = {
   lastExportAt: null,
 };
 
-/** Replaces settings that were lost or cannot be read. The lock may have been on, so it is on. */
-export const RESET_SETTINGS: Settings = { ...DEFAULT_SETTINGS, appLockEnabled: true };
+/**
+ * Replaces settings that were lost or cannot be read. The lock may have been on, so it is on. The
+ * first-run notice was accepted, because nothing is stored before that.
+ */
+export const RESET_SETTINGS: Settings = {
+  ...DEFAULT_SETTINGS,
+  appLockEnabled: true,
+  disclaimerAccepted: true,
+};
 
 /** Every field has a default, so a stored value from before a field existed still parses. */
 export const preferencesSchema = z.object({
