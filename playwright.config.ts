@@ -6,6 +6,7 @@ import { previewUrl } from './e2e/support/previewLocation';
 export default defineConfig({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
+  testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
@@ -14,8 +15,13 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    launchOptions: { executablePath: findChromium() },
+    // A phone does not hint glyphs, and hinting changes the width of text.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     screenshot: 'only-on-failure',
   },
-  webServer: { command: 'npx sucrase-node e2e/support/servePreview.ts', url: previewUrl },
+  webServer: {
+    command: 'npx sucrase-node e2e/support/servePreview.ts',
+    cwd: __dirname,
+    url: previewUrl,
+  },
 });

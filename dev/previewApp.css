@@ -8,6 +8,11 @@
   outline: none;
 }
 
+/* A phone's multi-line input grows with its text, between its minimum and maximum heights. */
+textarea {
+  field-sizing: content;
+}
+
 input[type='date']:focus-within {
   outline: 2px solid var(--primary);
   outline-offset: -2px;

@@ -1,4 +1,15 @@
+import { MAX_BACKUP_BYTES } from '../../src/backup/backupFormat';
 import type { BackupFiles, BackupFileWriter, PickedFile } from '../../src/device/deviceServices';
+import { type FileFault, getSimulation } from './simulation';
+
+function throwOnFault(fault: FileFault): void {
+  if (getSimulation().fileFault === fault)
+    throw new Error(`File call failed: fileFault is "${fault}"`);
+}
+
+function getReportedByteCount(byteCount: number): number {
+  return getSimulation().fileFault === 'oversized' ? byteCount + MAX_BACKUP_BYTES : byteCount;
+}
 
 function createExport(fileName: string): BackupFileWriter {
   const encoder = new TextEncoder();
@@ -6,9 +17,10 @@ function createExport(fileName: string): BackupFileWriter {
 
   return {
     append(text) {
+      throwOnFault('writeError');
       const bytes = encoder.encode(text);
       parts.push(bytes);
-      return bytes.length;
+      return getReportedByteCount(bytes.length);
     },
     async share() {
       const link = document.createElement('a');
@@ -24,6 +36,7 @@ function createExport(fileName: string): BackupFileWriter {
 }
 
 async function pickFile(): Promise<PickedFile | null> {
+  throwOnFault('chooserError');
   const input = document.createElement('input');
   input.type = 'file';
   input.hidden = true;
@@ -39,8 +52,12 @@ async function pickFile(): Promise<PickedFile | null> {
   const file = input.files?.[0];
   if (!file) return null;
   return {
-    byteCount: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    byteCount: getReportedByteCount(file.size),
+    async readBytes() {
+      throwOnFault('readError');
+      if (getSimulation().fileFault === 'readPending') await new Promise(() => {});
+      return new Uint8Array(await file.arrayBuffer());
+    },
     discard() {},
   };
 }

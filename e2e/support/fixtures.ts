@@ -3,14 +3,13 @@ import path from 'node:path';
 
 import { test as baseTest, expect, type Request } from '@playwright/test';
 
-import { createPreviewDriver, type PreviewDriver } from './previewDriver';
+import { type AppDriver, createAppDriver, SIMULATED_RENDER_ERROR } from './appDriver';
 import { previewDirectory, previewUrl } from './previewLocation';
 
 interface Fixtures {
   /** Unexpected requests, console errors and warnings, and page errors. Any one fails the test. */
   violations: string[];
-  /** Opens the app as a fresh install, and drives the preview's controls. */
-  preview: PreviewDriver;
+  app: AppDriver;
 }
 
 function isPreviewRequest(request: Request): boolean {
@@ -34,6 +33,7 @@ export const test = baseTest.extend<Fixtures>({
         violations.push(`WebSocket: ${webSocket.url()}`);
       });
       context.on('console', (message) => {
+        if (message.text().includes(SIMULATED_RENDER_ERROR)) return;
         if (message.type() === 'error' || message.type() === 'warning') {
           violations.push(`Console ${message.type()}: ${message.text()}`);
         }
@@ -46,9 +46,8 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  async preview({ page }, provide) {
-    await page.goto('/');
-    await provide(createPreviewDriver(page));
+  async app({ page, locale }, provide) {
+    await provide(createAppDriver(page, locale));
   },
 });
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 
 import type {
   PreviewControls,
@@ -13,6 +13,8 @@ export interface PreviewDriver extends PreviewControls {
 
 /** Wraps `window.preview`. A control that restarts the app resolves once the new page has loaded. */
 export function createPreviewDriver(page: Page): PreviewDriver {
+  let session: CDPSession | undefined;
+
   async function callControl(controlName: keyof PreviewControls, controlArguments: unknown[]) {
     await page.evaluate(
       ([name, values]) => Reflect.apply(window.preview[name], undefined, values),
@@ -40,13 +42,17 @@ export function createPreviewDriver(page: Page): PreviewDriver {
     eraseEverything: wrapRestartingControl('eraseEverything'),
     restartApp: wrapRestartingControl('restartApp'),
 
+    launchApp: wrapSimulationControl('launchApp'),
     setAuthenticationResult: wrapSimulationControl('setAuthenticationResult'),
+    setFileFault: wrapSimulationControl('setFileFault'),
+    setRejectsReads: wrapSimulationControl('setRejectsReads'),
     setRejectsWrites: wrapSimulationControl('setRejectsWrites'),
     setStorageDelay: wrapSimulationControl('setStorageDelay'),
+    suspendStorage: wrapSimulationControl('suspendStorage'),
     goToBackground: wrapSimulationControl('goToBackground'),
 
     async setSafeAreaInsets(insets = { top: 47, bottom: 34 }) {
-      const session = await page.context().newCDPSession(page);
+      session ??= await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     },
   };

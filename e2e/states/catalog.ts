@@ -1,0 +1,60 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { AppDriver } from '../support/appDriver';
+import { waitUntilStable } from '../support/display';
+import { backupStates } from './backup';
+import { draftStates } from './drafts';
+import { followUpStates } from './followUp';
+import { importStates } from './import';
+import { listStates } from './list';
+import { lockStates } from './lock';
+import { longestContentStates } from './longestContent';
+import { noteStates } from './notes';
+import { patientFormStates } from './patientForm';
+import { patientStates } from './patients';
+import { recoveryStates } from './recovery';
+import { scheduleStates } from './schedule';
+import type { ScreenState, ScreenStates } from './screenState';
+import { settingsStates } from './settings';
+
+/** Every screen in every state, by name. The screenshots and the accessibility tests share it. */
+export const screenStates: ScreenStates = {
+  ...listStates,
+  ...patientStates,
+  ...patientFormStates,
+  ...noteStates,
+  ...followUpStates,
+  ...draftStates,
+  ...scheduleStates,
+  ...settingsStates,
+  ...lockStates,
+  ...backupStates,
+  ...importStates,
+  ...recoveryStates,
+  ...longestContentStates,
+};
+
+/** Longer than every debounce and animation, and shorter than the life of a toast. */
+const MAX_TIMER_DELAY_MS = 3000;
+
+/** Keeps a toast on the screen, however long the state is inspected. */
+async function suspendLongTimers(page: Page): Promise<void> {
+  await page.addInitScript((maxDelay) => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (target, _, [callback, delay, ...rest]) =>
+        Reflect.apply(target, window, [delay > maxDelay ? () => {} : callback, delay, ...rest]),
+    });
+  }, MAX_TIMER_DELAY_MS);
+}
+
+/** Brings the app to `state`, and returns the element that characterizes it. */
+export async function reachState(app: AppDriver, state: ScreenState): Promise<Locator> {
+  await app.page.emulateMedia({ reducedMotion: 'reduce' });
+  await suspendLongTimers(app.page);
+  const subject = await state(app);
+  await expect(subject).toBeVisible();
+  // An overlay that was closed stays mounted for the length of its animation.
+  await expect(app.page.locator('[role="dialog"].pointer-events-none')).toHaveCount(0);
+  await waitUntilStable(app.page);
+  return subject;
+}
