@@ -19,6 +19,11 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     screenshot: 'only-on-failure',
   },
+  projects: [
+    { name: 'tasks', testDir: 'e2e/tasks' },
+    // A gallery of states, where a new window would cost more than a test. Storage is still cleared.
+    { name: 'accessibility', testDir: 'e2e/accessibility', use: { reuseContext: true } },
+  ],
   webServer: {
     command: 'npx sucrase-node e2e/support/servePreview.ts',
     cwd: __dirname,

@@ -13,6 +13,11 @@ textarea {
   field-sizing: content;
 }
 
+/* On a phone, text in a row can shrink below the width of its longest word. */
+:where([dir]) {
+  min-width: 0;
+}
+
 input[type='date']:focus-within {
   outline: 2px solid var(--primary);
   outline-offset: -2px;

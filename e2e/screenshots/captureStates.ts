@@ -17,6 +17,12 @@ import { selectVariants } from './variants';
 const outputDirectory = path.join(__dirname, '../../screenshots');
 const variants = selectVariants(process.env.VARIANTS);
 
+/** Scrolls no further than it takes to show `element` above the home indicator. */
+function scrollIntoSafeArea(element: HTMLElement | SVGElement): void {
+  element.style.scrollMarginBottom = '48px';
+  element.scrollIntoView({ block: 'nearest' });
+}
+
 for (const locale of new Set(variants.map((variant) => variant.locale))) {
   test.describe(locale, () => {
     test.use({ locale });
@@ -31,7 +37,7 @@ for (const locale of new Set(variants.map((variant) => variant.locale))) {
           await waitForInsets(page, variant.phone);
           await setColorScheme(page, variant.colorScheme);
           if (variant.fontScale) await enlargeText(page, variant.fontScale);
-          await subject.evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+          await subject.evaluate(scrollIntoSafeArea);
           await waitUntilStable(page);
           await page.screenshot({
             path: path.join(outputDirectory, variant.name, `${stateName}.png`),
