@@ -4,9 +4,7 @@ import { findChromium } from './e2e/support/findChromium';
 import { previewUrl } from './e2e/support/previewLocation';
 
 export default defineConfig({
-  testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
-  testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
