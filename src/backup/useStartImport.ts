@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useToday } from '../device/TodayContext';
 import { useStrings } from '../i18n/I18nContext';
-import { useAppLock } from '../lock/AppLockContext';
 import { useExclusiveTask } from '../state/useExclusiveTask';
 import { routes } from '../ui/routes';
 import { showToast } from '../ui/toast';
@@ -15,7 +14,6 @@ export function useStartImport() {
   const { backupFiles } = useDeviceServices();
   const today = useToday();
   const importSession = useImportSession();
-  const appLock = useAppLock();
   const { runTask } = useExclusiveTask();
 
   async function startImport() {
@@ -26,8 +24,8 @@ export function useStartImport() {
     if (!file) return;
 
     importSession.readFile(file, today);
-    // When the app locked behind the chooser, the list offers the import after the unlock.
-    if (!appLock.state.getSnapshot().isLocked) router.navigate(routes.import);
+    // When the app locked behind the chooser, this is ignored and the list offers the import.
+    router.navigate(routes.import);
   }
 
   return () => runTask(startImport);

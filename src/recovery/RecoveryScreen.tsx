@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { RecordCounts } from '../backup/RecordCounts';
 import { useExport } from '../backup/useExport';
-import { useStartImport } from '../backup/useStartImport';
 import { useStrings } from '../i18n/I18nContext';
 import type { RecordSet } from '../records/recordSet';
 import { useExclusiveTask } from '../state/useExclusiveTask';
@@ -21,8 +20,13 @@ import { useTrySave } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
 import { useRecovery } from './RecoveryContext';
 
+interface RecoveryScreenProps {
+  /** Called after the readable records were committed. */
+  onRecovered: () => void;
+}
+
 /** Replaces every screen while stored data cannot be read. */
-export function RecoveryScreen() {
+export function RecoveryScreen({ onRecovered }: RecoveryScreenProps) {
   const strings = useStrings().recovery;
   const recovery = useRecovery();
   const [records, setRecords] = useState<RecordSet | 'searching' | 'failed'>('searching');
@@ -48,18 +52,19 @@ export function RecoveryScreen() {
         {records === 'failed' && (
           <Notice icon={CircleAlert} tone="danger" text={strings.searchFailed} />
         )}
-        {typeof records === 'object' && <ReadableRecords records={records} />}
+        {typeof records === 'object' && (
+          <ReadableRecords records={records} onRecovered={onRecovered} />
+        )}
       </ScreenBody>
     </Screen>
   );
 }
 
-function ReadableRecords({ records }: { records: RecordSet }) {
+function ReadableRecords({ records, onRecovered }: RecoveryScreenProps & { records: RecordSet }) {
   const { recovery: strings, common } = useStrings();
   const recovery = useRecovery();
   const confirm = useConfirm();
   const trySave = useTrySave();
-  const startImport = useStartImport();
   const { exportPartial } = useExport();
   const { runTask, isRunning } = useExclusiveTask();
 
@@ -74,15 +79,7 @@ function ReadableRecords({ records }: { records: RecordSet }) {
       confirmLabel: hasRecords ? strings.keepConfirm : common.continue,
       isDestructive: true,
     });
-    if (!isConfirmed || !(await trySave(() => recovery.keepRecords(records)))) return;
-
-    const shouldImport = await confirm({
-      title: strings.importTitle,
-      text: strings.importText,
-      confirmLabel: strings.importBackup,
-      cancelLabel: common.notNow,
-    });
-    if (shouldImport) await startImport();
+    if (isConfirmed && (await trySave(() => recovery.keepRecords(records)))) onRecovered();
   }
 
   return (
