@@ -39,6 +39,11 @@ export function createImportSession(
   const state = createObservable<ImportState>(IDLE_STATE);
   const completedCount = createObservable(0);
 
+  /** Does nothing when a discard or another file has replaced `expectedState` in the meantime. */
+  function replaceState(expectedState: ImportState, nextState: ImportState) {
+    if (state.getSnapshot() === expectedState) state.setSnapshot(nextState);
+  }
+
   return {
     state,
     completedCount,
@@ -62,20 +67,20 @@ export function createImportSession(
             error instanceof InvalidBackupError ? error.rejectionCause : { type: 'unreadable' },
         }),
       );
-      const wasDiscarded = state.getSnapshot() !== readingState;
-      if (!wasDiscarded) state.setSnapshot(nextState);
+      replaceState(readingState, nextState);
     },
 
     async applyBackup(backup, mode, onProgress) {
-      state.setSnapshot({ step: 'importing', backup });
+      const importingState: ImportState = { step: 'importing', backup };
+      state.setSnapshot(importingState);
       try {
         const summary = await importBackup(recordStore, backup, mode, onProgress);
         await preferences.update({ initialFilter: 'all' }).catch(ignoreError);
-        state.setSnapshot(IDLE_STATE);
+        replaceState(importingState, IDLE_STATE);
         completedCount.setSnapshot(completedCount.getSnapshot() + 1);
         return summary;
       } catch (error) {
-        state.setSnapshot({ step: 'ready', backup });
+        replaceState(importingState, { step: 'ready', backup });
         throw error;
       }
     },

@@ -1,5 +1,6 @@
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useStrings } from '../i18n/I18nContext';
+import { useAppLock } from '../lock/AppLockContext';
 import { type RecordSet, type RecordSource, toRecordSource } from '../records/recordSet';
 import { useRecordStore } from '../records/RecordStoreContext';
 import { toTimestamp } from '../records/versioning';
@@ -11,7 +12,7 @@ import { showToast } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
 import { useProgressDialog } from '../ui/useProgressDialog';
 import { getBackupFileName, MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from './backupFormat';
-import { type ExportSummary, writeBackup } from './writeBackup';
+import { writeBackup } from './writeBackup';
 
 /** Returns the two exports. Each warns, writes the file, opens the share sheet and reports. */
 export function useExport() {
@@ -19,10 +20,20 @@ export function useExport() {
   const { backupFiles, clock } = useDeviceServices();
   const recordStore = useRecordStore();
   const { settings, preferences } = useSettingsStore();
+  const appLock = useAppLock();
   const confirm = useConfirm();
   const runWithProgress = useProgressDialog();
   const isMounted = useIsMounted();
   const { runTask } = useExclusiveTask();
+
+  function warnTooLarge() {
+    return confirm({
+      title: strings.tooLargeTitle,
+      text: strings.tooLargeText(MAX_BACKUP_MEGABYTES),
+      confirmLabel: common.continue,
+      cancelLabel: null,
+    });
+  }
 
   /** Resolves null when the app locked first, because the share sheet would show above the lock. */
   async function writeAndShare(readRecords: typeof recordStore.readAll, isPartial: boolean) {
@@ -35,7 +46,10 @@ export function useExport() {
           dataVersion,
         })),
       );
-      if (!isMounted()) {
+      // Before the share sheet, because the app can lock while that is open.
+      if (result.summary.byteCount > MAX_BACKUP_BYTES && isMounted()) await warnTooLarge();
+      await appLock.waitForForeground();
+      if (appLock.state.getSnapshot().isLocked || !isMounted()) {
         file.discard();
         return null;
       }
@@ -50,24 +64,6 @@ export function useExport() {
   async function recordExport(exportedDataVersion: string | null) {
     await settings.update({ lastExportAt: toTimestamp(clock.now()) });
     await preferences.update({ exportedDataVersion, isExportUnconfirmed: true });
-  }
-
-  async function reportExport(
-    { patientCount, noteCount, byteCount }: ExportSummary,
-    isPartial: boolean,
-  ) {
-    showToast({
-      title: isPartial ? strings.exportedPartial : strings.exported,
-      detail: common.formatRecordCounts(patientCount, noteCount),
-    });
-    if (byteCount <= MAX_BACKUP_BYTES) return;
-
-    await confirm({
-      title: strings.tooLargeTitle,
-      text: strings.tooLargeText(MAX_BACKUP_MEGABYTES),
-      confirmLabel: common.done,
-      cancelLabel: null,
-    });
   }
 
   async function runExport(readRecords: typeof recordStore.readAll, isPartial: boolean) {
@@ -86,7 +82,10 @@ export function useExport() {
 
     // After a failed write the export does not count as a backup, and the reminder stays.
     if (!isPartial) await recordExport(result.dataVersion).catch(ignoreError);
-    await reportExport(result.summary, isPartial);
+    showToast({
+      title: isPartial ? strings.exportedPartial : strings.exported,
+      detail: common.formatRecordCounts(result.summary.patientCount, result.summary.noteCount),
+    });
   }
 
   return {

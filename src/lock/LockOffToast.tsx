@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useStrings } from '../i18n/I18nContext';
+import { useSetting } from '../settings-store/SettingsStoreContext';
 import { showToast } from '../ui/toast';
 import { useAppLock } from './AppLockContext';
 
@@ -8,9 +9,10 @@ import { useAppLock } from './AppLockContext';
 export function LockOffToast() {
   const strings = useStrings().lock;
   const { state } = useAppLock();
+  const isLockEnabled = useSetting('appLockEnabled');
 
   const showToastIfSwitchedOff = useEffectEvent(() => {
-    if (state.getSnapshot().unlockResult !== 'noCredential') return;
+    if (isLockEnabled || state.getSnapshot().unlockResult !== 'noCredential') return;
     showToast({ title: strings.switchedOff, detail: strings.noCredentialTitle, tone: 'warning' });
   });
   useEffect(() => showToastIfSwitchedOff(), []);

@@ -27,6 +27,8 @@ export interface AppLock {
   continueWithoutLock(): void;
   /** Authenticates, then stores the setting. Rejects when the write fails. */
   setEnabled(isEnabled: boolean, promptMessage: string): Promise<LockCheckResult>;
+  /** Resolves once the app is in the foreground. Only then is `isLocked` up to date. */
+  waitForForeground(): Promise<void>;
 }
 
 type LockServices = Pick<
@@ -106,6 +108,17 @@ export function createAppLock(services: LockServices, { settings }: SettingsStor
       if (result === 'success') await settings.update({ appLockEnabled: isEnabled });
       if (result === 'noCredential') await settings.update({ appLockEnabled: false });
       return result;
+    },
+
+    async waitForForeground() {
+      if (state.getSnapshot().isInForeground) return;
+      await new Promise<void>((resolve) => {
+        const unsubscribe = state.subscribe(() => {
+          if (!state.getSnapshot().isInForeground) return;
+          unsubscribe();
+          resolve();
+        });
+      });
     },
   };
 }
