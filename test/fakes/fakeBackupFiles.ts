@@ -8,6 +8,23 @@ export class FakeBackupFiles implements BackupFiles {
   isDiskFull = false;
   /** What the chooser returns. Null cancels it, and a promise keeps it open. */
   fileToPick: PickedFile | null | Promise<PickedFile | null> = null;
+  /** Added to the byte count of each append, to simulate a large export. */
+  extraByteCount = 0;
+  private shareSheetClosed: Promise<void> = Promise.resolve();
+
+  /** Keeps the next chooser open until the returned function is called with its file. */
+  holdChooser() {
+    let closeChooser;
+    this.fileToPick = new Promise((resolve) => (closeChooser = resolve));
+    return closeChooser;
+  }
+
+  /** Keeps the next share sheet open until the returned function is called. */
+  holdShareSheet() {
+    let closeShareSheet;
+    this.shareSheetClosed = new Promise((resolve) => (closeShareSheet = resolve));
+    return closeShareSheet;
+  }
 
   createExport(fileName: string) {
     this.cachedFiles.set(fileName, '');
@@ -16,10 +33,11 @@ export class FakeBackupFiles implements BackupFiles {
       append: (text: string) => {
         if (this.isDiskFull) throw new Error('The disk is full');
         this.cachedFiles.set(fileName, this.cachedFiles.get(fileName) + text);
-        return Buffer.byteLength(text);
+        return Buffer.byteLength(text) + this.extraByteCount;
       },
       share: async () => {
         this.sharedFiles.push({ fileName, text: this.cachedFiles.get(fileName) ?? '' });
+        await this.shareSheetClosed;
       },
       discard: () => {
         this.cachedFiles.delete(fileName);

@@ -29,6 +29,13 @@ class FakeAuthenticator implements Authenticator {
     this.promptCount++;
     return this.result;
   }
+
+  /** Keeps the next prompt open until the returned function is called with its result. */
+  holdPrompt() {
+    let closePrompt;
+    this.result = new Promise((resolve) => (closePrompt = resolve));
+    return closePrompt;
+  }
 }
 
 class FakeAppLifecycle implements AppLifecycle {

@@ -1,0 +1,19 @@
+import { describePatient, toDuration } from './formatting';
+
+test.each([
+  [13, 13, 'day'],
+  [14, 2, 'week'],
+  [91, 13, 'week'],
+  [92, 3, 'month'],
+  [730, 24, 'month'],
+  [731, 2, 'year'],
+])('%d days round down to %d × %s', (dayCount, count, unit) => {
+  expect(toDuration(dayCount)).toEqual({ count, unit });
+});
+
+test.each([
+  ['F-1', 'Bell · F-1'],
+  ['', 'Bell'],
+])('a patient with the file number "%s" is described as "%s"', (fileNumber, expected) => {
+  expect(describePatient({ name: 'Bell', fileNumber })).toBe(expected);
+});
