@@ -21,7 +21,9 @@ export function getFirstWeekdayIndex(locale: string): number {
   const preferredIndex = WEEKDAY_CODES.findIndex((code) => locale.includes(`-fw-${code}`));
   if (preferredIndex !== -1) return preferredIndex;
 
-  const region = /-([A-Z]{2})\b/.exec(locale)?.[1];
+  // A region that differs from the language's own is added as `-rg-gbzzzz`.
+  const regionOverride = /-rg-([a-z]{2})/.exec(locale)?.[1]?.toUpperCase();
+  const region = regionOverride ?? /-([A-Z]{2})\b/.exec(locale)?.[1];
   const match = REGIONS_BY_WEEKDAY_INDEX.find(([, regions]) => region && regions.includes(region));
   return match?.[0] ?? MONDAY;
 }

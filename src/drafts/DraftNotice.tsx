@@ -18,8 +18,11 @@ function getEditorRoute({ kind, isNewRecord, patientId, recordId }: Draft): stri
 export function DraftNotice({ draft }: { draft: Draft }) {
   const strings = useStrings().drafts;
   const confirmDiscard = useConfirmDiscard();
-  const patient = usePatientEntry(draft.patientId)?.patient;
-  const name = patient?.name ?? String(draft.values.name ?? '').trim();
+  const patient = usePatientEntry(draft.patientId)?.patient ?? {
+    name: String(draft.values.name ?? '').trim(),
+    fileNumber: String(draft.values.fileNumber ?? '').trim(),
+  };
+  const { name } = patient;
 
   const describePatientDraft = isNewPatientDraft(draft)
     ? strings.unfinishedPatient
@@ -35,7 +38,7 @@ export function DraftNotice({ draft }: { draft: Draft }) {
         { label: strings.resume, onPress: () => router.navigate(getEditorRoute(draft)) },
         {
           label: strings.discard,
-          onPress: () => confirmDiscard(draft.recordId, patient ? describePatient(patient) : name),
+          onPress: () => confirmDiscard(draft.recordId, describePatient(patient)),
         },
       ]}
     />

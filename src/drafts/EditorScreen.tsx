@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, useEffect } from 'react';
@@ -16,21 +15,24 @@ import { TextButton } from '../ui/TextButton';
 import { hideToast } from '../ui/toast';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { useDraftStore } from './DraftStoreContext';
+import type { SaveStatus } from './useEditorForm';
 
 interface EditorScreenProps {
   title: string;
   subtitle?: string;
   isDirty: boolean;
-  isSaving: boolean;
-  hasSaveFailed: boolean;
+  saveStatus: SaveStatus;
   onSave: () => void;
+  onCancel: () => void;
   scrollRef: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The frame of both editors. Save stays in the header, and the fields scroll clear of the keyboard. */
 export function EditorScreen(props: EditorScreenProps) {
-  const { title, subtitle, isDirty, isSaving, hasSaveFailed, onSave, scrollRef, children } = props;
+  const { title, subtitle, isDirty, saveStatus, onSave, onCancel, scrollRef, children } = props;
+  const isSaving = saveStatus === 'saving';
+  const hasSaveFailed = saveStatus === 'failed';
   const strings = useStrings().common;
   const paddingBottom = useBottomPadding();
   useAnnouncement(hasSaveFailed ? strings.couldNotSave : undefined);
@@ -41,7 +43,7 @@ export function EditorScreen(props: EditorScreenProps) {
   return (
     <Screen>
       <View className="flex-row items-center gap-3 px-5 py-2">
-        <TextButton label={strings.cancel} textVariant="subheading" onPress={() => router.back()} />
+        <TextButton label={strings.cancel} textVariant="subheading" onPress={onCancel} />
         <View className="flex-1">
           <Text
             role="heading"
@@ -89,7 +91,11 @@ export function EditorScreen(props: EditorScreenProps) {
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
         >
-          <View className="gap-3.5 px-5 pt-1" style={{ paddingBottom }}>
+          {/* A change made during a save would not be part of it. */}
+          <View
+            className="gap-3.5 px-5 pt-1"
+            style={{ paddingBottom, pointerEvents: isSaving ? 'none' : 'auto' }}
+          >
             {children}
             {isDirty && <DraftStatus />}
           </View>

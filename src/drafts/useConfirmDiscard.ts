@@ -8,11 +8,7 @@ export function useConfirmDiscard() {
   const draftStore = useDraftStore();
   const confirm = useConfirm();
 
-  return async function confirmDiscard(
-    recordId: string,
-    subtitle: string | undefined,
-    cancelLabel?: string,
-  ) {
+  return async function confirmDiscard(recordId: string, subtitle: string, cancelLabel?: string) {
     const isConfirmed = await confirm({
       title: strings.discardTitle,
       subtitle,

@@ -15,26 +15,30 @@ import type { Draft, DraftTarget } from './draft';
 import { useDraftStore } from './DraftStoreContext';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
+/** It stays `saving` after a successful save, while the editor animates away. */
+export type SaveStatus = 'idle' | 'saving' | 'failed';
+
 interface EditorFormOptions<Values> {
   target: DraftTarget;
   /** The values of the saved record, or the defaults of a new one. Read once. */
   initialValues: Values;
   schema: z.ZodType<Values, Values>;
   /** Names the patient in the discard confirmation. */
-  patientDescription?: string;
+  getPatientDescription: (values: Values) => string;
   save: (values: Values, editedValues: Partial<Values>) => Promise<void>;
   onInvalid: (errors: FieldErrors) => void;
 }
 
 /** What both editors share: restoring and keeping the draft, saving once, and asking before leaving. */
 export function useEditorForm<Values extends Draft['values']>(options: EditorFormOptions<Values>) {
-  const { target, schema, patientDescription, save, onInvalid } = options;
+  const { target, schema, getPatientDescription, save, onInvalid } = options;
   const { clock } = useDeviceServices();
   const strings = useStrings().drafts;
   const navigation = useNavigation();
   const draftStore = useDraftStore();
   const confirmDiscard = useConfirmDiscard();
-  const { runTask, isRunning: isSaving } = useExclusiveTask();
+  // Saving and asking to discard exclude each other.
+  const { runTask } = useExclusiveTask();
 
   const [initialValues] = useState(options.initialValues);
   const [restoredValues] = useState(() => {
@@ -51,7 +55,7 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
   const hasEdits = (values: Values) =>
     Object.keys(getChangedFields(initialValues, values)).length > 0;
   const [isDirty, setIsDirty] = useState(() => hasEdits(restoredValues));
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
   const [exitRoute, setExitRoute] = useState<string | null>(null);
 
   const keepDraft = useEffectEvent((values: Values) => {
@@ -77,11 +81,20 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
     [form],
   );
 
-  usePreventRemove(isDirty && exitRoute === null, async ({ data }) => {
-    if (await confirmDiscard(target.recordId, patientDescription, strings.keepEditing)) {
-      navigation.dispatch(data.action);
-    }
-  });
+  // A quick action can have made the same change since, which leaves a draft without edits.
+  const isRestoredUnchanged = !hasEdits(restoredValues);
+  useEffect(() => {
+    if (isRestoredUnchanged) draftStore.discardDraft(target.recordId);
+  }, [isRestoredUnchanged, draftStore, target.recordId]);
+
+  usePreventRemove(isDirty && exitRoute === null, ({ data }) =>
+    runTask(async () => {
+      const subtitle = getPatientDescription(form.getValues());
+      if (await confirmDiscard(target.recordId, subtitle, strings.keepEditing)) {
+        navigation.dispatch(data.action);
+      }
+    }),
+  );
 
   // An effect, because the guard above blocks navigation until a render has switched it off.
   useEffect(() => {
@@ -90,12 +103,12 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
 
   async function saveValues(values: Values) {
     Keyboard.dismiss();
-    setHasSaveFailed(false);
+    setSaveStatus('saving');
     try {
       await save(values, getChangedFields(initialValues, values));
       setExitRoute(routes.patient(target.patientId));
     } catch {
-      setHasSaveFailed(true);
+      setSaveStatus('failed');
     }
   }
 
@@ -105,9 +118,12 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
     exitTo: setExitRoute,
     screenProps: {
       isDirty,
-      isSaving: isSaving || exitRoute !== null,
-      hasSaveFailed,
+      saveStatus,
       onSave: () => runTask(form.handleSubmit(saveValues, onInvalid)),
+      onCancel() {
+        // A second quick tap would also leave the screen below.
+        if (navigation.isFocused()) navigation.goBack();
+      },
     },
   };
 }

@@ -32,7 +32,7 @@ export function NoteEditor({ patient, noteId, note }: NoteEditorProps) {
     target: { kind: 'note', recordId: noteId, patientId: patient.id, isNewRecord: !note },
     initialValues: getNoteFormValues(note, today),
     schema: createNoteFormSchema(today, note?.visitDate),
-    patientDescription: describePatient(patient),
+    getPatientDescription: () => describePatient(patient),
     onInvalid: scrollToFirstError,
     async save(values) {
       const fields = {

@@ -1,11 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router';
 
 import { useNewRecordId } from '../drafts/useNewRecordId';
 import { PatientEditor } from './PatientEditor';
 import { getNewPatientFormValues } from './patientForm';
 
 export function NewPatientScreen() {
-  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  // `useLocalSearchParams` decodes a second time, which would turn a typed "%41" into "A".
+  const { params = {} } = useRoute();
+  const name = 'name' in params ? String(params.name) : '';
   // A name from the search starts another patient, and leaves any unfinished one as it is.
   const patientId = useNewRecordId((draft) => draft.kind === 'patient' && name === '');
 

@@ -39,13 +39,12 @@ export function PatientEditor({ patientId, initialValues, entry }: PatientEditor
   const recordStore = useRecordStore();
   const showUndoToast = useUndoToast();
   const { scrollRef, trackField, scrollToFirstError } = useFieldScroll();
-  const patientDescription = entry && describePatient(entry.patient);
 
   const { form, exitTo, screenProps } = useEditorForm({
     target: { kind: 'patient', recordId: patientId, patientId, isNewRecord: !entry },
     initialValues,
     schema: createPatientFormSchema(today, initialValues),
-    patientDescription,
+    getPatientDescription: (values) => describePatient(entry?.patient ?? values),
     onInvalid: scrollToFirstError,
     async save(values, editedValues) {
       if (entry) {
@@ -72,7 +71,7 @@ export function PatientEditor({ patientId, initialValues, entry }: PatientEditor
   return (
     <EditorScreen
       title={entry ? strings.editTitle : strings.addTitle}
-      subtitle={patientDescription}
+      subtitle={entry && describePatient(entry.patient)}
       scrollRef={scrollRef}
       {...screenProps}
     >

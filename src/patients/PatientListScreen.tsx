@@ -9,6 +9,7 @@ import { useImportSession } from '../backup/ImportSessionContext';
 import { useToday } from '../device/TodayContext';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import type { PatientEntry } from '../records/patientEntry';
+import { usePatientIndex } from '../records/RecordStoreContext';
 import { useObservable } from '../state/useObservable';
 import { FloatingButton } from '../ui/FloatingButton';
 import { IconButton } from '../ui/IconButton';
@@ -27,6 +28,7 @@ export function PatientListScreen() {
   const { formatDate } = useDateFormatter();
   const today = useToday();
   const importCount = useObservable(useImportSession().completedCount);
+  const hasPatients = usePatientIndex().entries.length > 0;
 
   return (
     <Screen>
@@ -48,8 +50,8 @@ export function PatientListScreen() {
           onPress={() => router.navigate(routes.settings)}
         />
       </View>
-      {/* The key resets the search and the chip after an import. */}
-      <SearchableList key={importCount} />
+      {/* The key resets the search and the chip after an import, and once no patient is left. */}
+      <SearchableList key={`${importCount}-${hasPatients}`} />
       <FloatingButton
         icon={Plus}
         label={strings.list.addPatient}

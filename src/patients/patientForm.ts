@@ -53,12 +53,15 @@ export function parseAge({ ageMode, ageText }: AgeInput, today: CalendarDate): A
   return isValid && isBirthYearAllowed(fields.birthYear, today) ? fields : null;
 }
 
-/** Converts a valid number to the other mode. Other text stays: it was typed in the wrong mode. */
+/** Converts a number that is valid in both modes. Other text stays, so switching back loses nothing. */
 export function switchAgeMode(input: AgeInput, today: CalendarDate): AgeInput {
   const ageMode = input.ageMode === 'age' ? 'birthYear' : 'age';
   const birthYear = parseAge(input, today)?.birthYear;
-  if (!birthYear) return { ageMode, ageText: input.ageText };
-  return { ageMode, ageText: String(ageMode === 'age' ? getYear(today) - birthYear : birthYear) };
+  if (birthYear) {
+    const ageText = String(ageMode === 'age' ? getYear(today) - birthYear : birthYear);
+    if (parseAge({ ageMode, ageText }, today)) return { ageMode, ageText };
+  }
+  return { ageMode, ageText: input.ageText };
 }
 
 export function getNewPatientFormValues(name: string): PatientFormValues {

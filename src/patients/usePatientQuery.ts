@@ -21,9 +21,10 @@ export function usePatientQuery() {
     preferences.getSnapshot().initialFilter,
   );
 
-  // Clearing the field needs no delay.
-  const debouncedText = useDebouncedValue(typedText, SEARCH_DELAY_MS);
-  const searchText = typedText === '' ? '' : debouncedText.trim();
+  // Clearing has no delay, so neither this render nor the next keystroke shows the old results.
+  const isCleared = typedText === '';
+  const debouncedText = useDebouncedValue(typedText, isCleared ? 0 : SEARCH_DELAY_MS);
+  const searchText = isCleared ? '' : debouncedText.trim();
   const matches = useMemo(
     () => filterEntries(searchEntries(entries, searchText), today),
     [entries, searchText, today],
@@ -35,10 +36,7 @@ export function usePatientQuery() {
 
   function selectFilter(filter: PatientFilter) {
     setSelectedFilter(filter);
-    if (
-      (filter === 'all' || filter === 'active') &&
-      filter !== preferences.getSnapshot().initialFilter
-    ) {
+    if (filter === 'all' || filter === 'active') {
       // Only the chip that the next launch opens on depends on this write.
       preferences.update({ initialFilter: filter }).catch(ignoreError);
     }
