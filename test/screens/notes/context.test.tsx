@@ -1,0 +1,41 @@
+import { screen } from 'expo-router/testing-library';
+
+import { openNewNote, openNote } from '../patients/openScreens';
+import { tap } from '../userActions';
+
+const NOTES = [
+  { visitDate: '2027-01-05', text: 'Newer text' },
+  { visitDate: '2027-01-02', text: 'Older text' },
+];
+
+test('the plan and the last note start collapsed', async () => {
+  await openNewNote({ managementPlan: 'Inhaler' }, { notes: NOTES });
+
+  expect(screen.getByRole('button', { name: 'Plan and last note' })).toBeCollapsed();
+  expect(screen.queryByText('Newer text')).toBeNull();
+});
+
+test('one tap shows the plan and the last note', async () => {
+  await openNewNote({ managementPlan: 'Inhaler' }, { notes: NOTES });
+
+  await tap('Plan and last note');
+
+  for (const text of ['Inhaler', 'Last note, Tue 5 Jan', 'Newer text']) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+});
+
+test('the note being edited is not its own last note', async () => {
+  await openNote({}, { managementPlan: 'Inhaler' });
+  await tap('Edit');
+
+  await tap('Plan and last note');
+
+  expect(screen.queryByText(/^Last note,/)).toBeNull();
+});
+
+test('a patient without a plan or a note has no context', async () => {
+  await openNewNote();
+
+  expect(screen.queryByRole('button', { name: 'Plan and last note' })).toBeNull();
+});
