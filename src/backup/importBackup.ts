@@ -1,13 +1,7 @@
 import { readRecordSet, type RecordSet } from '../records/recordSet';
 import type { RecordStore } from '../records/recordStore';
 import type { ProgressListener } from '../state/progress';
-import {
-  getImportedRecords,
-  hasChanges,
-  type ImportMode,
-  type ImportSummary,
-  summarizeImport,
-} from './importPlan';
+import { hasChanges, type ImportMode, type ImportSummary, planImport } from './importPlan';
 
 const NO_RECORDS: RecordSet = { patients: [], notes: [] };
 
@@ -21,7 +15,7 @@ export async function previewImport(
 
   async function summarizeMode(mode: ImportMode) {
     await onProgress?.(1);
-    return summarizeImport(current, backup, getImportedRecords(mode, current, backup));
+    return planImport(mode, current, backup).summary;
   }
 
   return { merge: await summarizeMode('merge'), replace: await summarizeMode('replace') };
@@ -35,14 +29,13 @@ export async function importBackup(
   onProgress?: ProgressListener,
 ): Promise<ImportSummary> {
   if (mode === 'replace') {
-    const imported = getImportedRecords(mode, NO_RECORDS, backup);
-    await recordStore.replaceAll(imported, onProgress);
-    return summarizeImport(NO_RECORDS, backup, imported);
+    const { records, summary } = planImport(mode, NO_RECORDS, backup);
+    await recordStore.replaceAll(records, onProgress);
+    return summary;
   }
 
   return recordStore.updateAll((current) => {
-    const imported = getImportedRecords(mode, current, backup);
-    const summary = summarizeImport(current, backup, imported);
-    return { records: hasChanges(summary) ? imported : null, result: summary };
+    const { records, summary } = planImport(mode, current, backup);
+    return { records: hasChanges(summary) ? records : null, result: summary };
   }, onProgress);
 }

@@ -1,5 +1,5 @@
 import { createNote, createPatient } from '../../test/factories';
-import { getImportedRecords, summarizeImport } from './importPlan';
+import { planImport } from './importPlan';
 
 const OLDER = '2026-11-01T09:00:00.000Z';
 const NEWER = '2027-01-01T09:00:00.000Z';
@@ -9,11 +9,10 @@ const patient = createPatient({ name: 'Bell' });
 const otherPatient = createPatient({ name: 'Okafor' });
 const note = createNote({ patientId: patient.id });
 
-function planImport(mode, deviceRecords, fileRecords) {
+function getPlan(mode, deviceRecords, fileRecords) {
   const current = { patients: [], notes: [], ...deviceRecords };
   const backup = { patients: [], notes: [], ...fileRecords };
-  const imported = getImportedRecords(mode, current, backup);
-  const summary = summarizeImport(current, backup, imported);
+  const { records: imported, summary } = planImport(mode, current, backup);
   const affectedNames = summary.affectedPatients.map(
     ({ patient, changeType }) => `${patient.name}: ${changeType}`,
   );
@@ -22,7 +21,7 @@ function planImport(mode, deviceRecords, fileRecords) {
 
 describe('Merge', () => {
   test('the records of both sides are kept', () => {
-    const { imported } = planImport('merge', { patients: [patient] }, { patients: [otherPatient] });
+    const { imported } = getPlan('merge', { patients: [patient] }, { patients: [otherPatient] });
 
     expect(imported.patients).toEqual([patient, otherPatient]);
   });
@@ -36,7 +35,7 @@ describe('Merge', () => {
     ['device', 'is equal', '2026-12-01T09:00:00.000Z'],
     ['device', 'is the same instant with an offset', '2026-12-01T10:00:00+01:00'],
   ])("the %s wins when the file's updatedAt %s", (expectedSource, _, updatedAt) => {
-    const { imported } = planImport(
+    const { imported } = getPlan(
       'merge',
       { patients: [{ ...patient, name: 'device' }], notes: [{ ...note, text: 'device' }] },
       {
@@ -54,7 +53,7 @@ describe('Merge', () => {
   test('a newer note wins although its patient is older', () => {
     const newerNote = { ...note, updatedAt: NEWER };
 
-    const { imported } = planImport(
+    const { imported } = getPlan(
       'merge',
       { patients: [patient], notes: [note] },
       { patients: [{ ...patient, updatedAt: OLDER }], notes: [newerNote] },
@@ -64,13 +63,13 @@ describe('Merge', () => {
   });
 
   test('a note whose patient exists only on the device is added', () => {
-    const { imported } = planImport('merge', { patients: [patient] }, { notes: [note] });
+    const { imported } = getPlan('merge', { patients: [patient] }, { notes: [note] });
 
     expect(imported.notes).toEqual([note]);
   });
 
   test('an orphan note on the device is kept', () => {
-    const { imported } = planImport('merge', { notes: [note] }, { patients: [otherPatient] });
+    const { imported } = getPlan('merge', { notes: [note] }, { patients: [otherPatient] });
 
     expect(imported.notes).toEqual([note]);
   });
@@ -78,7 +77,7 @@ describe('Merge', () => {
   test("a newer orphan in the file does not replace the device's note", () => {
     const orphanNote = { ...note, patientId: 'unknown', updatedAt: NEWER };
 
-    const { imported } = planImport(
+    const { imported } = getPlan(
       'merge',
       { patients: [patient], notes: [note] },
       { notes: [orphanNote] },
@@ -92,7 +91,7 @@ describe('Replace all', () => {
   test("only the file's records remain, older ones included", () => {
     const olderPatient = { ...patient, updatedAt: OLDER };
 
-    const { imported } = planImport(
+    const { imported } = getPlan(
       'replace',
       { patients: [patient, otherPatient], notes: [note] },
       { patients: [olderPatient] },
@@ -102,7 +101,7 @@ describe('Replace all', () => {
   });
 
   test('a note whose patient exists only on the device is an orphan', () => {
-    const { summary } = planImport('replace', { patients: [patient] }, { notes: [note] });
+    const { summary } = getPlan('replace', { patients: [patient] }, { notes: [note] });
 
     expect(summary.orphanNoteCount).toBe(1);
   });
@@ -112,7 +111,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
   test('an orphan note in the file is skipped and counted', () => {
     const notes = [note, createNote({ patientId: otherPatient.id })];
 
-    expect(planImport(mode, {}, { patients: [patient], notes })).toMatchObject({
+    expect(getPlan(mode, {}, { patients: [patient], notes })).toMatchObject({
       imported: { notes: [note] },
       summary: { notes: { ...NO_CHANGES, added: 1 }, orphanNoteCount: 1 },
     });
@@ -126,7 +125,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     const completedPatient = createPatient({ id: patient.id, status: 'completed' });
     const timestamps = { createdAt: timestamp, updatedAt: timestamp };
 
-    const { summary } = planImport(
+    const { summary } = getPlan(
       mode,
       { patients: [completedPatient], notes: [note] },
       {
@@ -147,7 +146,7 @@ describe.each(['merge', 'replace'])('%s', (mode) => {
     const patients = [patient, otherPatient];
     const movedNote = { ...note, patientId: otherPatient.id, updatedAt: NEWER };
 
-    const { affectedNames } = planImport(
+    const { affectedNames } = getPlan(
       mode,
       { patients, notes: [note] },
       { patients, notes: [movedNote] },
@@ -190,21 +189,21 @@ describe('summary', () => {
   };
 
   test('Merge counts added, updated and skipped records', () => {
-    expect(planImport('merge', current, backup).summary).toMatchObject({
+    expect(getPlan('merge', current, backup).summary).toMatchObject({
       patients: { added: 1, updated: 1, removed: 0, skipped: 1 },
       notes: { added: 2, updated: 1, removed: 0, skipped: 1 },
     });
   });
 
   test('Replace all counts added, updated and removed records', () => {
-    expect(planImport('replace', current, backup).summary).toMatchObject({
+    expect(getPlan('replace', current, backup).summary).toMatchObject({
       patients: { added: 1, updated: 2, removed: 1, skipped: 0 },
       notes: { added: 2, updated: 2, removed: 1, skipped: 0 },
     });
   });
 
   test('Merge lists each affected patient once', () => {
-    expect(planImport('merge', current, backup).affectedNames).toEqual([
+    expect(getPlan('merge', current, backup).affectedNames).toEqual([
       'Newer in file: updated',
       'File only: added',
       'Note added: notesChanged',
@@ -214,7 +213,7 @@ describe('summary', () => {
   });
 
   test('Replace all lists removed patients first', () => {
-    expect(planImport('replace', current, backup).affectedNames).toEqual([
+    expect(getPlan('replace', current, backup).affectedNames).toEqual([
       'Device only: removed',
       'Newer in file: updated',
       'Older in file: updated',
@@ -225,7 +224,7 @@ describe('summary', () => {
   });
 
   test('a different record that loses a tie counts as skipped', () => {
-    const { summary } = planImport(
+    const { summary } = getPlan(
       'merge',
       { patients: [patient] },
       { patients: [{ ...patient, diagnosis: 'Asthma' }] },

@@ -1,6 +1,6 @@
 import type { Patient } from '../records/patient';
 import type { RecordSet } from '../records/recordSet';
-import { getChangedFields, keepNewestById } from '../records/versioning';
+import { isNewer } from '../records/versioning';
 import type { VisitNote } from '../records/visitNote';
 
 export type ImportMode = 'merge' | 'replace';
@@ -35,33 +35,33 @@ export interface ImportSummary {
   affectedPatients: AffectedPatient[];
 }
 
-/** Returns the records that an import in `mode` leaves on the device. */
-export function getImportedRecords(
-  mode: ImportMode,
-  current: RecordSet,
-  backup: RecordSet,
-): RecordSet {
-  const kept = mode === 'merge' ? current : { patients: [], notes: [] };
-  // The device's records come first, so they win a tie.
-  const patients = keepNewestById([...kept.patients, ...backup.patients]);
-  const notes = keepNewestById([...kept.notes, ...excludeOrphans(backup.notes, patients)]);
-  return { patients, notes };
+export interface ImportPlan {
+  /** The records that the import leaves on the device. */
+  records: RecordSet;
+  summary: ImportSummary;
 }
 
-export function summarizeImport(
-  current: RecordSet,
-  backup: RecordSet,
-  imported: RecordSet,
-): ImportSummary {
-  const backupNotes = excludeOrphans(backup.notes, imported.patients);
-  const patients = compareRecords(current.patients, backup.patients, imported.patients);
-  const notes = compareRecords(current.notes, backupNotes, imported.notes);
+/** The part of an `ImportPlan` for one type of record. */
+interface RecordPlan<Item> extends RecordChanges<Item> {
+  records: readonly Item[];
+  /** The file's version of each record in `updated`. */
+  replacements: Item[];
+}
+
+export function planImport(mode: ImportMode, current: RecordSet, backup: RecordSet): ImportPlan {
+  const planRecords = mode === 'merge' ? planMerge : planReplace;
+  const patients = planRecords(current.patients, backup.patients);
+  const backupNotes = excludeOrphans(backup.notes, patients.records);
+  const notes = planRecords(current.notes, backupNotes);
 
   return {
-    patients: countChanges(patients),
-    notes: countChanges(notes),
-    orphanNoteCount: backup.notes.length - backupNotes.length,
-    affectedPatients: listAffectedPatients(patients, notes, imported),
+    records: { patients: patients.records, notes: notes.records },
+    summary: {
+      patients: countChanges(patients),
+      notes: countChanges(notes),
+      orphanNoteCount: backup.notes.length - backupNotes.length,
+      affectedPatients: listAffectedPatients(patients, notes),
+    },
   };
 }
 
@@ -74,26 +74,57 @@ function excludeOrphans(notes: readonly VisitNote[], patients: readonly Patient[
   return notes.filter((note) => patientIds.has(note.patientId));
 }
 
-function compareRecords<Item extends Patient | VisitNote>(
+/** The newer version of each record wins, and the device wins a tie. */
+function planMerge<Item extends Patient | VisitNote>(
   current: readonly Item[],
   backup: readonly Item[],
-  imported: readonly Item[],
-): RecordChanges<Item> {
-  const currentIds = new Set(current.map((record) => record.id));
-  const importedById = new Map<string, Item>();
-  for (const record of imported) importedById.set(record.id, record);
+): RecordPlan<Item> {
+  const plan = createEmptyPlan<Item>();
+  const mergedById = mapById(current);
 
-  function isSuperseded(record: Item) {
-    const importedRecord = importedById.get(record.id) ?? record;
-    return importedRecord !== record && !haveSameContent(record, importedRecord);
+  for (const record of backup) {
+    const currentRecord = mergedById.get(record.id);
+    if (!currentRecord) {
+      plan.added.push(record);
+    } else if (isNewer(record, currentRecord)) {
+      plan.updated.push(currentRecord);
+      plan.replacements.push(record);
+      mergedById.set(record.id, record);
+    } else if (!haveSameContent(record, currentRecord)) {
+      plan.skipped.push(record);
+    }
   }
+  return { ...plan, records: [...mergedById.values(), ...plan.added] };
+}
 
-  return {
-    added: imported.filter((record) => !currentIds.has(record.id)),
-    updated: current.filter(isSuperseded),
-    removed: current.filter((record) => !importedById.has(record.id)),
-    skipped: backup.filter(isSuperseded),
-  };
+function planReplace<Item extends Patient | VisitNote>(
+  current: readonly Item[],
+  backup: readonly Item[],
+): RecordPlan<Item> {
+  const plan = createEmptyPlan<Item>();
+  const removedById = mapById(current);
+
+  for (const record of backup) {
+    const currentRecord = removedById.get(record.id);
+    removedById.delete(record.id);
+    if (!currentRecord) {
+      plan.added.push(record);
+    } else if (!haveSameContent(record, currentRecord)) {
+      plan.updated.push(currentRecord);
+      plan.replacements.push(record);
+    }
+  }
+  return { ...plan, records: backup, removed: [...removedById.values()] };
+}
+
+function createEmptyPlan<Item>(): RecordPlan<Item> {
+  return { records: [], added: [], updated: [], replacements: [], removed: [], skipped: [] };
+}
+
+function mapById<Item extends Patient | VisitNote>(records: readonly Item[]): Map<string, Item> {
+  const recordsById = new Map<string, Item>();
+  for (const record of records) recordsById.set(record.id, record);
+  return recordsById;
 }
 
 /** Ignores how a timestamp is written. Parses timestamps only when the plain comparison fails. */
@@ -105,7 +136,10 @@ function haveSameContent(record: Patient | VisitNote, otherRecord: Patient | Vis
 }
 
 function haveSameFields<Values extends object>(values: Values, otherValues: Values): boolean {
-  return Object.keys(getChangedFields(values, otherValues)).length === 0;
+  for (const field in values) {
+    if (values[field] !== otherValues[field]) return false;
+  }
+  return true;
 }
 
 function parseTimestamps(record: Patient | VisitNote) {
@@ -128,19 +162,16 @@ function countChanges({ added, updated, removed, skipped }: RecordChanges<unknow
 }
 
 function listAffectedPatients(
-  patients: RecordChanges<Patient>,
-  notes: RecordChanges<VisitNote>,
-  imported: RecordSet,
+  patients: RecordPlan<Patient>,
+  notes: RecordPlan<VisitNote>,
 ): AffectedPatient[] {
   function getPatientsOfNotes(patientNotes: readonly VisitNote[]) {
     const patientIds = new Set(patientNotes.map((note) => note.patientId));
-    return imported.patients.filter(({ id }) => patientIds.has(id));
+    return patients.records.filter(({ id }) => patientIds.has(id));
   }
 
   // The two versions of an updated note can belong to different patients.
-  const updatedNoteIds = new Set(notes.updated.map((note) => note.id));
-  const newNoteVersions = imported.notes.filter((note) => updatedNoteIds.has(note.id));
-  const changedNotes = [...notes.added, ...notes.updated, ...newNoteVersions, ...notes.removed];
+  const changedNotes = [...notes.added, ...notes.updated, ...notes.replacements, ...notes.removed];
   const patientsByChangeType = [
     ['removed', patients.removed],
     ['updated', patients.updated],
