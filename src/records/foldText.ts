@@ -43,7 +43,6 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ё: 'е',
   ٱ: 'ا',
 };
-const REPLACED_LETTER = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** The code point of the digit zero in each script, which its other nine digits follow. */
 const ZERO_CODE_POINTS = [
@@ -59,26 +58,31 @@ const ASCII_DIGITS = new Map(
     ),
   ),
 );
-const NON_ASCII_DIGIT = new RegExp(`[${[...ASCII_DIGITS.keys()].join('')}]`, 'g');
 
-export function toAsciiDigits(text: string): string {
-  return text.replace(NON_ASCII_DIGIT, (digit) => ASCII_DIGITS.get(digit) ?? digit);
+/** Returns a function that replaces each character that is a key of `replacements`. */
+function createReplacer(replacements: ReadonlyMap<string, string>) {
+  const pattern = new RegExp(`[${[...replacements.keys()].join('')}]`, 'g');
+  return (text: string) => text.replace(pattern, (key) => replacements.get(key) ?? key);
 }
+
+export const toAsciiDigits = createReplacer(ASCII_DIGITS);
+
+const replaceLettersAndDigits = createReplacer(
+  new Map([...Object.entries(LETTER_REPLACEMENTS), ...ASCII_DIGITS]),
+);
 
 /** Returns the form of `text` in which search and sorting compare it. */
 export function foldText(text: string): string {
   if (!NON_ASCII.test(text)) return text.toLowerCase();
 
-  const withoutMarks = text
+  const withoutAccents = text
     .replace(APOSTROPHE, "'")
     .normalize('NFKD')
     .toLowerCase()
-    .replace(ACCENTED_LETTER, '$1')
-    .replace(IGNORED_CHARACTER, '');
+    .replace(ACCENTED_LETTER, '$1');
+  if (!NON_ASCII.test(withoutAccents)) return withoutAccents;
 
+  const withoutMarks = withoutAccents.replace(IGNORED_CHARACTER, '');
   // Composing again keeps a kana with a voicing mark from matching the same kana without one.
-  return toAsciiDigits(withoutMarks.normalize('NFC')).replace(
-    REPLACED_LETTER,
-    (letter) => LETTER_REPLACEMENTS[letter] ?? letter,
-  );
+  return replaceLettersAndDigits(withoutMarks.normalize('NFC'));
 }

@@ -51,7 +51,7 @@ export function findInterval(startDate: CalendarDate, endDate: CalendarDate | nu
 
 /** Returns the active patients of `sortedEntries` who are due on `date`. */
 export function getDueEntries(sortedEntries: readonly PatientEntry[], date: CalendarDate) {
-  return getEntriesOnDate(sortedEntries, date).filter((entry) => entry.patient.status === 'active');
+  return getEntriesOnDate(sortedEntries, date).filter((entry) => entry.isActive);
 }
 
 export function getDueCount(

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { findFirstIndex } from './findFirstIndex';
 import { foldText } from './foldText';
 import type { Patient } from './patient';
 import { getLastVisitDate, type VisitNote } from './visitNote';
@@ -12,6 +13,8 @@ export interface StoredPatient {
 
 /** A patient in memory. Immutable: any change makes a new entry. */
 export interface PatientEntry extends StoredPatient {
+  /** Repeats the patient's status, so that a pass over the list reads only the entries. */
+  isActive: boolean;
   foldedName: string;
   /** The folded name, file number and diagnosis. */
   searchKey: string;
@@ -24,16 +27,16 @@ const NO_DATE = '~';
 const SEPARATOR = '\u0001';
 
 export function createEntry({ patient, lastVisitDate, noteCount }: StoredPatient): PatientEntry {
-  const foldedName = foldText(patient.name).trim();
+  const { id, name, fileNumber, diagnosis, status, nextFollowUp } = patient;
+  const foldedName = foldText(name).trim();
   return {
+    isActive: status === 'active',
+    searchKey: `${foldedName} ${foldText(`${fileNumber} ${diagnosis}`)}`,
+    sortKey: `${nextFollowUp ?? NO_DATE}${SEPARATOR}${foldedName}${SEPARATOR}${fileNumber}${SEPARATOR}${id}`,
+    foldedName,
     patient,
     lastVisitDate,
     noteCount,
-    foldedName,
-    searchKey: [foldedName, foldText(patient.fileNumber), foldText(patient.diagnosis)].join(' '),
-    sortKey: [patient.nextFollowUp ?? NO_DATE, foldedName, patient.fileNumber, patient.id].join(
-      SEPARATOR,
-    ),
   };
 }
 
@@ -55,14 +58,7 @@ export function sortEntries(entries: PatientEntry[]): PatientEntry[] {
 
 /** Returns the index of the first of `sortedEntries` whose sort key is not below `sortKey`. */
 export function findSortIndex(sortedEntries: readonly PatientEntry[], sortKey: string): number {
-  let lowIndex = 0;
-  let highIndex = sortedEntries.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if ((sortedEntries[middleIndex]?.sortKey ?? '') < sortKey) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
+  return findFirstIndex(sortedEntries, (entry) => entry.sortKey >= sortKey);
 }
 
 /** Returns those of `sortedEntries` whose follow-up date is `date`, completed patients included. */

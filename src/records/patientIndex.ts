@@ -31,21 +31,50 @@ export function updateIndex(
   changes: EntryChanges,
   dataVersion: string,
 ): PatientIndex {
-  const entries = index.entries.slice();
   const partitions = new Map(index.partitions);
+  const oldEntries = [];
+  const newEntries = [];
 
   for (const [patientId, newEntry] of changes) {
     const oldEntry = findEntry(index, patientId);
     const partitionName = getPatientPartitionName(patientId);
     const partition = (partitions.get(partitionName) ?? []).filter((entry) => entry !== oldEntry);
 
-    if (oldEntry) entries.splice(findSortIndex(entries, oldEntry.sortKey), 1);
+    if (oldEntry) oldEntries.push(oldEntry);
     if (newEntry) {
-      entries.splice(findSortIndex(entries, newEntry.sortKey), 0, newEntry);
+      newEntries.push(newEntry);
       partition.push(newEntry);
     }
     partitions.set(partitionName, partition);
   }
 
-  return { entries, partitions, dataVersion };
+  return {
+    entries: replaceEntries(index.entries, oldEntries, newEntries),
+    partitions,
+    dataVersion,
+  };
+}
+
+/** Copies `sortedEntries` once, however many entries change. */
+function replaceEntries(
+  sortedEntries: readonly PatientEntry[],
+  oldEntries: readonly PatientEntry[],
+  newEntries: readonly PatientEntry[],
+): PatientEntry[] {
+  const removedEntries = new Set(oldEntries);
+  const segments = [];
+  let startIndex = 0;
+
+  for (const entry of sortEntries([...oldEntries, ...newEntries])) {
+    const entryIndex = findSortIndex(sortedEntries, entry.sortKey);
+    segments.push(sortedEntries.slice(startIndex, entryIndex));
+    if (removedEntries.has(entry)) {
+      startIndex = entryIndex + 1;
+    } else {
+      segments.push([entry]);
+      startIndex = Math.max(startIndex, entryIndex);
+    }
+  }
+  segments.push(sortedEntries.slice(startIndex));
+  return segments.flat();
 }

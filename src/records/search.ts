@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { findFirstIndex } from './findFirstIndex';
 import { foldText } from './foldText';
-import { createStatusClassifier } from './followUp';
+import { createStatusClassifier, type FollowUpStatus } from './followUp';
 import type { Patient } from './patient';
 import type { PatientEntry } from './patientEntry';
 
@@ -14,34 +15,42 @@ export function searchEntries(
   entries: readonly PatientEntry[],
   searchText: string,
 ): readonly PatientEntry[] {
-  let matches = entries;
-  for (const word of splitWords(foldText(searchText))) {
-    matches = matches.filter((entry) => entry.searchKey.includes(word));
+  return splitWords(foldText(searchText)).reduce(filterByWord, entries);
+}
+
+// On Hermes, this loop is faster than `filter` with a callback.
+function filterByWord(entries: readonly PatientEntry[], word: string): readonly PatientEntry[] {
+  const matches = [];
+  for (const entry of entries) {
+    if (entry.searchKey.includes(word)) matches.push(entry);
   }
   return matches;
 }
 
-/** Applies every filter in one pass, which gives the chip counts and the rows of each chip. */
+/** Applies every filter, which gives the chip counts and the rows of each chip. */
 export function filterEntries(
-  entries: readonly PatientEntry[],
+  sortedEntries: readonly PatientEntry[],
   today: CalendarDate,
 ): FilteredEntries {
-  const getStatus = createStatusClassifier(today);
-  const groups: Record<'active' | ReturnType<typeof getStatus>, PatientEntry[]> = {
-    active: [],
-    completed: [],
-    overdue: [],
-    upcoming: [],
-    later: [],
-    noDate: [],
-  };
+  const active = sortedEntries.filter((entry) => entry.isActive);
+  const completed = sortedEntries.filter((entry) => !entry.isActive);
 
-  for (const entry of entries) {
-    const status = getStatus(entry.patient);
-    groups[status].push(entry);
-    if (status !== 'completed') groups.active.push(entry);
-  }
-  return { all: entries, ...groups };
+  // In list order, the active patients are overdue, then upcoming, then later, then without a date.
+  const getStatus = createStatusClassifier(today);
+  const findStartIndex = (...statuses: FollowUpStatus[]) =>
+    findFirstIndex(active, (entry) => statuses.includes(getStatus(entry.patient)));
+  const upcomingIndex = findStartIndex('upcoming', 'later', 'noDate');
+  const laterIndex = findStartIndex('later', 'noDate');
+  const noDateIndex = findStartIndex('noDate');
+
+  return {
+    all: sortedEntries,
+    active,
+    completed,
+    overdue: active.slice(0, upcomingIndex),
+    upcoming: active.slice(upcomingIndex, laterIndex),
+    noDate: active.slice(noDateIndex),
+  };
 }
 
 /** Returns how many matches `filter` hides, and the narrowest chip that shows all of them. */

@@ -9,6 +9,7 @@ export function toTimestamp(instant: number): string {
 
 /** Compares instants, because imported timestamps can have different offsets and precisions. */
 export function isNewer(record: VersionedRecord, otherRecord: VersionedRecord): boolean {
+  if (record.updatedAt === otherRecord.updatedAt) return false;
   return Date.parse(record.updatedAt) > Date.parse(otherRecord.updatedAt);
 }
 

@@ -74,7 +74,8 @@ function parseChunks({ partitionName, length }: PartitionLocation, chunks: (stri
     throw new StorageReadError(`A chunk of partition "${partitionName}" has no value`);
   }
 
-  const text = chunks.join('');
+  // On Hermes, `join` would copy the text even when there is only one chunk.
+  const text = chunks.reduce<string>((joinedText, chunk) => joinedText + chunk, '');
   if (length !== undefined && text.length !== length) {
     throw new StorageReadError(
       `Partition "${partitionName}" has length ${text.length}, expected ${length}`,
