@@ -61,7 +61,7 @@ function NoFile() {
 function Rejection({ cause }: { cause: RejectionCause }) {
   const strings = useStrings();
   const startImport = useStartImport();
-  const text = `${describeRejection(cause, strings)} ${strings.import.dataUnchanged}`;
+  const text = `${describeRejection(cause, strings)}\n${strings.import.dataUnchanged}`;
   useAnnouncement(`${strings.import.invalid}. ${text}`);
 
   return (

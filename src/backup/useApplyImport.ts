@@ -26,7 +26,7 @@ export function useApplyImport(backup: Backup) {
     const previewText = describePreview(preview, strings).map((line) => `${line.text}.`);
     const isConfirmed = await confirm({
       title: strings.import.confirmTitles[mode],
-      text: [...previewText, strings.import.cannotBeUndone].join(' '),
+      text: [...previewText, strings.import.cannotBeUndone].join('\n'),
       confirmLabel: strings.import.modes[mode],
       isDestructive: mode === 'replace',
     });

@@ -1,20 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { type ReactNode, type Ref, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { useStrings } from '../i18n/I18nContext';
 import { useObservable } from '../state/useObservable';
-import { Button } from '../ui/Button';
 import { FieldMessage } from '../ui/Field';
 import { Icon } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
+import { SaveFailureNotice } from '../ui/SaveFailureNotice';
 import { Screen, useBottomPadding } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { TextButton } from '../ui/TextButton';
 import { hideToast } from '../ui/toast';
-import { useAnnouncement } from '../ui/useAnnouncement';
 import { useDraftStore } from './DraftStoreContext';
+import { EditorHeader } from './EditorHeader';
 import type { SaveStatus } from './useEditorForm';
 
 interface EditorScreenProps {
@@ -23,60 +20,27 @@ interface EditorScreenProps {
   isDirty: boolean;
   saveStatus: SaveStatus;
   onSave: () => void;
-  onCancel: () => void;
   scrollRef: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The frame of both editors. Save stays in the header, and the fields scroll clear of the keyboard. */
 export function EditorScreen(props: EditorScreenProps) {
-  const { title, subtitle, isDirty, saveStatus, onSave, onCancel, scrollRef, children } = props;
+  const { title, subtitle, isDirty, saveStatus, onSave, scrollRef, children } = props;
   const isSaving = saveStatus === 'saving';
-  const hasSaveFailed = saveStatus === 'failed';
   const strings = useStrings().common;
   const paddingBottom = useBottomPadding();
-  useAnnouncement(hasSaveFailed ? strings.couldNotSave : undefined);
 
   // A toast would cover the fields, and its Undo would change the record under the form.
   useEffect(hideToast, []);
 
   return (
     <Screen>
-      <View className="flex-row items-center gap-3 px-5 py-2">
-        <TextButton label={strings.cancel} textVariant="subheading" onPress={onCancel} />
-        <View className="flex-1">
-          <Text
-            role="heading"
-            aria-level={1}
-            variant="subheading"
-            maxFontSizeMultiplier={1.3}
-            className="text-center"
-          >
-            {title}
-          </Text>
-          {subtitle && (
-            <Text
-              variant="caption"
-              color="textSecondary"
-              maxFontSizeMultiplier={1.3}
-              numberOfLines={2}
-              className="text-center"
-            >
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        <Button label={strings.save} size="small" isBusy={isSaving} onPress={onSave} />
-      </View>
+      <EditorHeader title={title} subtitle={subtitle} isSaving={isSaving} onSave={onSave} />
 
-      {hasSaveFailed && (
-        <View role="alert" className="px-5 pb-2">
-          <Notice
-            icon={CircleAlert}
-            tone="danger"
-            text={strings.couldNotSave}
-            detail={strings.formKept}
-          />
+      {saveStatus === 'failed' && (
+        <View className="px-5 pb-2">
+          <SaveFailureNotice detail={strings.formKept} />
         </View>
       )}
 

@@ -120,10 +120,6 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
       isDirty,
       saveStatus,
       onSave: () => runTask(form.handleSubmit(saveValues, onInvalid)),
-      onCancel() {
-        // A second quick tap would also leave the screen below.
-        if (navigation.isFocused()) navigation.goBack();
-      },
     },
   };
 }

@@ -49,6 +49,7 @@ export function FollowUpField(props: FollowUpFieldProps) {
             icon={CalendarCheck}
             tone="primary"
             text={dateText}
+            isProminent
             detail={joinParts([
               strings.othersDue(getDueCount(entries, value, patientId)),
               savedDate !== value && savedDate && strings.replaces(formatDate(savedDate, 'short')),

@@ -13,8 +13,8 @@ import { useRecordStore } from '../records/RecordStoreContext';
 import { useExclusiveTask } from '../state/useExclusiveTask';
 import { Button } from '../ui/Button';
 import { Checkbox } from '../ui/Checkbox';
+import { SaveFailureNotice } from '../ui/SaveFailureNotice';
 import { Sheet } from '../ui/Sheet';
-import { useTrySave } from '../ui/toast';
 import { IntervalPicker } from './IntervalPicker';
 import { ReopenOffer } from './ReopenOffer';
 import { useUndoToast } from './useUndoToast';
@@ -25,12 +25,12 @@ export function FollowUpSheet({ patient, onClose }: { patient: Patient; onClose:
   const { formatDate } = useDateFormatter();
   const today = useToday();
   const recordStore = useRecordStore();
-  const trySave = useTrySave();
   const showUndoToast = useUndoToast();
   const { runTask } = useExclusiveTask();
   const [missedNoteId] = useState(useDeviceServices().generateId);
   const [isMissed, setIsMissed] = useState(false);
   const [shouldReopen, setShouldReopen] = useState(false);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const missableDate = getMissableDate(patient, today);
 
   function writeFollowUp(followUp: FollowUpFields) {
@@ -44,7 +44,13 @@ export function FollowUpSheet({ patient, onClose }: { patient: Patient; onClose:
   function saveDate(nextFollowUp: CalendarDate | null) {
     const followUp: FollowUpFields = { nextFollowUp, ...(shouldReopen && { status: 'active' }) };
     return runTask(async () => {
-      if (await trySave(async () => showUndoToast(await writeFollowUp(followUp)))) onClose();
+      setHasSaveFailed(false);
+      try {
+        showUndoToast(await writeFollowUp(followUp));
+        onClose();
+      } catch {
+        setHasSaveFailed(true);
+      }
     });
   }
 
@@ -56,6 +62,7 @@ export function FollowUpSheet({ patient, onClose }: { patient: Patient; onClose:
 
   return (
     <Sheet title={strings.followUp.setNext} subtitle={subtitle} onClose={onClose}>
+      {hasSaveFailed && <SaveFailureNotice detail={strings.common.nothingChanged} />}
       {patient.status === 'completed' && (
         <ReopenOffer isAccepted={shouldReopen} onChange={setShouldReopen} />
       )}

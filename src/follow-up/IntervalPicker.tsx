@@ -112,8 +112,10 @@ function OptionTile({ label, detail, onPress }: Option) {
       onPress={onPress}
       className="grow basis-[45%] rounded-card border border-border bg-surface px-3.5 py-2.5 active:bg-neutralSubtle"
     >
-      <Text variant="subheading">{label}</Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="subheading" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {detail}
       </Text>
     </Pressable>

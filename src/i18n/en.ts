@@ -42,7 +42,7 @@ export const en = {
     today: 'Today',
     tryAgain: 'Try again',
     couldNotSave: 'Could not save',
-    nothingChanged: 'Nothing was changed. Check that the phone has free space.',
+    nothingChanged: 'Nothing was changed. The phone may be short of space.',
     formKept: 'Your text is still here. Check that the phone has free space, then save again.',
     keepOpen: 'Keep Revisit open until this finishes.',
     formatCount,
@@ -105,7 +105,7 @@ export const en = {
     restoreBackup: 'Restore a backup',
     noMatchesTitle: 'No matching patients',
     noSearchMatchesText: 'Check the spelling, or search by file number or diagnosis.',
-    noFilterMatchesText: 'Nobody is under this filter at the moment.',
+    noFilterMatchesText: 'Nobody is in this group at the moment.',
     clearFilters: 'Clear filters',
     addNamed: (name: string) => `Add “${name}”`,
     moreMatches: (count: number, filter: string) => `${formatCount(count)} more in ${filter}`,
@@ -119,6 +119,8 @@ export const en = {
     markCompleted: 'Mark completed',
     reopen: 'Reopen',
     notRecorded: 'Not recorded',
+    showAll: 'Show all',
+    showLess: 'Show less',
     visitNotes: 'Visit notes',
     noNotes: 'No visit notes yet',
     addNote: 'Add visit note',
@@ -145,7 +147,7 @@ export const en = {
     deleteText: (noteCount: number) =>
       noteCount === 0
         ? 'The patient will be removed from this phone. This cannot be undone.'
-        : `The patient and their ${pluralize(noteCount, 'visit note')} will be removed from this phone. This cannot be undone.`,
+        : `The patient and ${pluralize(noteCount, 'visit note')} will be removed from this phone. This cannot be undone.`,
     deleted: 'Patient deleted',
   },
 
@@ -157,7 +159,7 @@ export const en = {
     visitDateTooLate: 'The visit date cannot be later than tomorrow.',
     todayDate: (date: string) => `Today, ${date}`,
     setFollowUpTo: 'Set next follow-up to',
-    notRebooked: (date: string) => `The follow-up date, ${date}, is not after this visit.`,
+    notRebooked: (date: string) => `Not rebooked: the follow-up is still ${date}.`,
     context: 'Plan and last note',
     lastNote: (date: string) => `Last note, ${date}`,
     missed: 'Missed',
@@ -177,7 +179,7 @@ export const en = {
     formatShortInterval: formatShortDuration,
     date: 'Date',
     pickDate: 'Pick a date',
-    openCalendar: 'Open the calendar',
+    openCalendar: 'On the calendar',
     clearDate: 'Clear date',
     dueCount: (count: number) => `${formatCount(count)} due`,
     othersDue: (count: number) =>
@@ -376,7 +378,7 @@ export const en = {
     searchFailed: 'The phone’s storage is not responding.',
     readable: 'Can still be read',
     nothingReadable:
-      'No records can be read on this phone. If you have a backup, you can import it next.',
+      'No records can be read. This also happens on a new phone, because its system backup leaves patients out. You can import a Revisit backup next.',
     exportReadable: 'Export readable records',
     partialNote: 'An export of these records is partial, and does not count as a backup.',
     keep: 'Keep readable records',

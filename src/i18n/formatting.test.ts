@@ -17,3 +17,7 @@ test.each([
 ])('a patient with the file number "%s" is described as "%s"', (fileNumber, expected) => {
   expect(describePatient({ name: 'Bell', fileNumber })).toBe(expected);
 });
+
+test('an Arabic name is isolated, so the file number stays after it', () => {
+  expect(describePatient({ name: 'ليلى', fileNumber: '12' })).toBe('\u2068ليلى\u2069 · 12');
+});

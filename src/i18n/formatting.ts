@@ -20,7 +20,14 @@ export function toDuration(dayCount: number): Duration {
   return { count: Math.floor(dayCount / 365.25), unit: 'year' };
 }
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
+
+/** Keeps a Hebrew or Arabic name from reversing the order of the text around it. */
+function isolateDirection(text: string): string {
+  return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
+}
+
 /** How an editor or a confirmation names a patient. */
 export function describePatient(patient: { name: string; fileNumber: string }): string {
-  return joinParts([patient.name, patient.fileNumber]);
+  return joinParts([isolateDirection(patient.name), patient.fileNumber]);
 }

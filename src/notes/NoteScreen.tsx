@@ -65,7 +65,7 @@ function NoteReader({ patient, note }: { patient: Patient; note: VisitNote }) {
           </Text>
           <ScreenTitle>{formatDate(note.visitDate, 'medium')}</ScreenTitle>
           <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-            <Text color="textSecondary" className="shrink text-left">
+            <Text color="textSecondary" className="min-w-0 shrink text-left">
               {describePatient(patient)}
             </Text>
             {isMissedVisitNote(note) && <Badge label={strings.missed} tone="warning" />}

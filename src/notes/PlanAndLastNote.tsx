@@ -7,17 +7,20 @@ import { Pressable } from 'react-native';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import type { Patient } from '../records/patient';
 import { useNotes } from '../records/RecordStoreContext';
+import { isMissedVisitNote } from '../records/visitNote';
 import { CardGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { LabeledText } from '../ui/LabeledText';
 import { Text } from '../ui/Text';
 
-/** The management plan and the last note other than `noteId`, collapsed to one line at first. */
+/** The management plan and the last attended visit's note other than `noteId`, collapsed at first. */
 export function PlanAndLastNote({ patient, noteId }: { patient: Patient; noteId: string }) {
   const strings = useStrings();
   const { formatDate } = useDateFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
-  const lastNote = useNotes(patient.id)?.find((note) => note.id !== noteId);
+  const lastNote = useNotes(patient.id)?.find(
+    (note) => note.id !== noteId && !isMissedVisitNote(note),
+  );
 
   const previewText = patient.managementPlan || lastNote?.text;
   if (!previewText) return null;

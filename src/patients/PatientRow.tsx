@@ -35,8 +35,8 @@ export const PatientRow = memo(function PatientRow({
           </Text>
         </View>
         <View className="flex-1 gap-0.5">
-          <View className="flex-row items-start gap-2">
-            <Text variant="subheading" numberOfLines={3} className="flex-1 text-left">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+            <Text variant="subheading" numberOfLines={3} className="min-w-0 shrink text-left">
               {patient.name}
             </Text>
             <StatusBadge status={status} />

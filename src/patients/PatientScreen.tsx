@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useToday } from '../device/TodayContext';
@@ -24,18 +25,22 @@ import { useListProps } from '../ui/useListProps';
 import { FollowUpCard } from './FollowUpCard';
 import { formatAge } from './patientText';
 
+const TITLE_HEIGHT = 40;
+
 export function PatientScreen() {
   const { patientId } = useLocalSearchParams<{ patientId: string }>();
   const strings = useStrings();
   const entry = usePatientEntry(patientId);
   const notes = useNotes(patientId);
   const listProps = useListProps();
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
 
   if (!entry) return <MissingRecordScreen />;
 
   return (
     <Screen>
       <ScreenHeader
+        title={isTitleHidden ? entry.patient.name : undefined}
         action={
           <Button
             label={strings.common.edit}
@@ -49,6 +54,7 @@ export function PatientScreen() {
       <FlatList
         {...listProps}
         data={notes}
+        onScroll={({ nativeEvent }) => setIsTitleHidden(nativeEvent.contentOffset.y > TITLE_HEIGHT)}
         keyExtractor={(note) => note.id}
         renderItem={({ item, index }) => (
           <NoteRow note={item} isFirst={index === 0} isLast={index === entry.noteCount - 1} />
@@ -87,7 +93,7 @@ function PatientSummary({ entry }: { entry: PatientEntry }) {
           <ScreenTitle>{patient.name}</ScreenTitle>
           <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
             {detailText !== '' && (
-              <Text color="textSecondary" className="shrink text-left">
+              <Text color="textSecondary" className="min-w-0 shrink text-left">
                 {detailText}
               </Text>
             )}

@@ -6,6 +6,7 @@ import { useStrings } from '../i18n/I18nContext';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { BareInput } from '../ui/Input';
+import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 
 export function SearchField({
   value,
@@ -15,20 +16,24 @@ export function SearchField({
   onChange: (text: string) => void;
 }) {
   const strings = useStrings().list;
+  const isNarrow = useIsNarrowScreen();
 
   return (
-    <View className="mx-5 flex-row items-center gap-2.5 rounded-full border border-border bg-surface pl-4 pr-0.5">
+    <View
+      className={`mx-5 flex-row items-center gap-2.5 rounded-full border border-border bg-surface pl-4 ${value === '' ? 'pr-4' : 'pr-0.5'}`}
+    >
       <Icon icon={Search} color="textSecondary" />
       <BareInput
         role="searchbox"
         aria-label={strings.search}
-        placeholder={strings.searchPlaceholder}
+        placeholder={isNarrow ? strings.search : strings.searchPlaceholder}
+        numberOfLines={1}
         value={value}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
         className="min-h-[46px] min-w-0 flex-1 p-0"
       />
       {value !== '' && (

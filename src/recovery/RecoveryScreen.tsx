@@ -79,7 +79,10 @@ function ReadableRecords({ records, onRecovered }: RecoveryScreenProps & { recor
       confirmLabel: hasRecords ? strings.keepConfirm : common.continue,
       isDestructive: true,
     });
-    if (isConfirmed && (await trySave(() => recovery.keepRecords(records)))) onRecovered();
+    if (!isConfirmed) return;
+    await runTask(async () => {
+      if (await trySave(() => recovery.keepRecords(records))) onRecovered();
+    });
   }
 
   return (
@@ -105,7 +108,7 @@ function ReadableRecords({ records, onRecovered }: RecoveryScreenProps & { recor
           label={hasRecords ? strings.keep : strings.startOver}
           variant="secondary"
           isBusy={isRunning}
-          onPress={() => runTask(keepRecords)}
+          onPress={keepRecords}
         />
       </View>
     </>

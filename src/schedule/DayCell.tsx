@@ -45,8 +45,7 @@ export function DayCell({ date, dueCount, isSelected, onPress }: DayCellProps) {
           color={color}
           maxFontSizeMultiplier={1}
           numberOfLines={1}
-          adjustsFontSizeToFit
-          className="-mx-0.5"
+          className="min-w-12 text-center"
         >
           {dueCount > MAX_LABELED_COUNT ? dueCount : dueText}
         </Text>

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { addMonths, type CalendarDate, getMonthStart } from '../dates/calendarDate';
 import { getFirstWeekdayIndex } from '../dates/weekStart';
@@ -10,11 +10,9 @@ import { getDueCount } from '../records/followUp';
 import { usePatientIndex } from '../records/RecordStoreContext';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 import { DayCell } from './DayCell';
 import { getMonthWeeks } from './monthGrid';
-
-/** Below this width, seven 44-point cells fit only when the grid spans the whole screen. */
-const MIN_CARD_SCREEN_WIDTH = 368;
 
 interface MonthCalendarProps {
   monthStart: CalendarDate;
@@ -33,7 +31,8 @@ export function MonthCalendar({
   const { formatMonth, formatWeekdayInitial } = useDateFormatter();
   const { entries } = usePatientIndex();
   const weeks = getMonthWeeks(monthStart, getFirstWeekdayIndex(useDeviceServices().getLocale()));
-  const isNarrow = useWindowDimensions().width < MIN_CARD_SCREEN_WIDTH;
+  // On a narrow screen, seven 44-point cells fit only when the grid spans its whole width.
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View

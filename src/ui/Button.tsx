@@ -29,6 +29,7 @@ interface ButtonProps {
   size?: keyof typeof SIZES;
   isDisabled?: boolean;
   isBusy?: boolean;
+  maxFontScale?: number;
   className?: string;
 }
 
@@ -45,11 +46,17 @@ export function Button(props: ButtonProps) {
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={onPress}
-      className={`flex-row items-center justify-center rounded-full border py-2 active:opacity-70 ${size.className} ${variant.className} ${className}`}
+      className={`flex-row items-center justify-center rounded-sheet border py-2 active:opacity-70 ${size.className} ${variant.className} ${className}`}
     >
       {icon && !isBusy && <Icon icon={icon} color={variant.color} size={size.iconSize} />}
       {isBusy && <ActivityIndicator aria-hidden color={palette[variant.color]} />}
-      <Text variant={size.textVariant} color={variant.color} className="shrink text-center">
+      <Text
+        variant={size.textVariant}
+        color={variant.color}
+        maxFontSizeMultiplier={props.maxFontScale}
+        numberOfLines={2}
+        className="min-w-0 shrink text-center"
+      >
         {label}
       </Text>
     </Pressable>

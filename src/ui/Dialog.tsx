@@ -28,11 +28,11 @@ export function Dialog({ title, subtitle, text, onClose, children }: DialogProps
     >
       <Animated.View style={[PANEL_STYLE, fadeStyle]}>
         <View className="shrink overflow-hidden rounded-sheet bg-surfaceRaised">
-          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 p-6">
+          <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2.5 px-6 pt-6">
             <OverlayTitle title={title} subtitle={subtitle} />
             {text && <Text color="textSecondary">{text}</Text>}
-            <View className="gap-2 pt-2.5">{children}</View>
           </ScrollView>
+          <View className="gap-2 px-6 pb-6 pt-5">{children}</View>
         </View>
       </Animated.View>
     </OverlayFrame>

@@ -29,7 +29,7 @@ export function Field({ label, counter, error, warning, onLayout, children }: Fi
           {label}
         </Text>
         {counter && (
-          <Text variant="caption" color={error ? 'danger' : 'textSecondary'}>
+          <Text variant="caption" color={error ? 'danger' : 'textSecondary'} className="shrink-0">
             {counter}
           </Text>
         )}
@@ -48,7 +48,7 @@ export function FieldMessage({ text, tone }: { text: string; tone: 'danger' | 'w
       <View className="pt-px">
         <Icon icon={tone === 'danger' ? CircleAlert : TriangleAlert} color={tone} size={16} />
       </View>
-      <Text variant="label" color={tone} className="flex-1 text-left">
+      <Text variant="label" color={tone} className="min-w-0 flex-1 text-left">
         {text}
       </Text>
     </View>

@@ -3,9 +3,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { TextButton } from './TextButton';
 import { type Tone, TONES } from './tones';
 
 interface NoticeProps {
@@ -13,15 +13,18 @@ interface NoticeProps {
   tone: Tone;
   text: string;
   detail?: string;
+  /** Shows `text` in a larger style. */
+  isProminent?: boolean;
   /** Makes the whole notice a button. */
   onPress?: () => void;
-  /** Text buttons in a row below the text. */
+  /** Buttons in a row below the text. The first is the main one. */
   actions?: { label: string; onPress: () => void }[];
   /** A control beside the text. */
   accessory?: ReactNode;
 }
 
-export function Notice({ icon, tone, text, detail, onPress, actions, accessory }: NoticeProps) {
+export function Notice(props: NoticeProps) {
+  const { icon, tone, text, detail, isProminent, onPress, actions, accessory } = props;
   const { color, backgroundClass } = TONES[tone];
   const containerClass = `rounded-tile pl-3.5 ${accessory ? 'pr-1' : 'pr-3.5'} ${backgroundClass}`;
 
@@ -29,11 +32,7 @@ export function Notice({ icon, tone, text, detail, onPress, actions, accessory }
     <View className="min-h-11 flex-row items-center gap-2.5">
       <Icon icon={icon} color={color} size={18} />
       <View className="flex-1 py-2.5">
-        <Text
-          variant={accessory && detail ? 'subheading' : 'label'}
-          color={color}
-          className="text-left"
-        >
+        <Text variant={isProminent ? 'subheading' : 'label'} color={color} className="text-left">
           {text}
         </Text>
         {detail && (
@@ -59,9 +58,15 @@ export function Notice({ icon, tone, text, detail, onPress, actions, accessory }
     <View className={containerClass}>
       {message}
       {actions && (
-        <View className="-mt-2.5 flex-row flex-wrap gap-x-6 pl-7">
-          {actions.map((action) => (
-            <TextButton key={action.label} color="textPrimary" {...action} />
+        <View className="flex-row flex-wrap gap-2 pb-3.5">
+          {actions.map((action, index) => (
+            <Button
+              key={action.label}
+              size="small"
+              variant={index === 0 ? 'primary' : 'secondary'}
+              className="max-w-full grow"
+              {...action}
+            />
           ))}
         </View>
       )}

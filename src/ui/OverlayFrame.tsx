@@ -92,7 +92,7 @@ export function OverlayTitle({ title, subtitle }: { title: string; subtitle?: st
     <View ref={viewRef} accessible role="heading" aria-level={2} className="gap-0.5">
       <Text variant="heading">{title}</Text>
       {subtitle && (
-        <Text variant="caption" color="textSecondary" className="text-left">
+        <Text variant="caption" color="textSecondary" numberOfLines={4} className="text-left">
           {subtitle}
         </Text>
       )}

@@ -26,12 +26,12 @@ export function ProgressBar({ label, fraction }: { label: string; fraction: numb
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="w-full flex-row items-center gap-3"
+      className="w-full gap-2"
     >
-      <View className="h-2 flex-1 overflow-hidden rounded-full bg-border">
+      <View className="h-2 overflow-hidden rounded-full bg-border">
         <View className="h-2 rounded-full bg-primary" style={{ width: `${percent}%` }} />
       </View>
-      <Text variant="label" color="textSecondary" className="min-w-9 text-right">
+      <Text variant="label" color="textSecondary" className="text-center">
         {percent}%
       </Text>
     </View>

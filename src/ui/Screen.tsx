@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -31,21 +31,47 @@ export function Screen({ children }: { children: ReactNode }) {
   );
 }
 
-/** The row at the top of a pushed screen: Back, and an optional action. */
-export function ScreenHeader({ action }: { action?: ReactNode }) {
+/** Returns a function that leaves the screen. A second quick call would also leave the one below. */
+export function useGoBack() {
+  const navigation = useNavigation();
+
+  return function goBack() {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+}
+
+/** The row at the top of a pushed screen: Back, then an optional title and action. */
+export function ScreenHeader({ title, action }: { title?: string; action?: ReactNode }) {
   const strings = useStrings();
+  const goBack = useGoBack();
 
   return (
-    <View className="flex-row items-center justify-between px-5 pb-2 pt-2">
-      <IconButton icon={ChevronLeft} label={strings.common.back} onPress={() => router.back()} />
+    <View className="flex-row items-center gap-3 px-5 py-2">
+      <IconButton icon={ChevronLeft} label={strings.common.back} onPress={goBack} />
+      <View className="flex-1">
+        {title && (
+          <Text
+            variant="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="text-left"
+          >
+            {title}
+          </Text>
+        )}
+      </View>
       {action}
     </View>
   );
 }
 
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 export function ScreenTitle({ children }: { children: string }) {
+  const variant = children.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+
   return (
-    <Text role="heading" aria-level={1} variant="title" className="text-left">
+    <Text role="heading" aria-level={1} variant={variant} className="text-left">
       {children}
     </Text>
   );

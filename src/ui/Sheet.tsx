@@ -14,7 +14,7 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  /** True when `children` is a list that scrolls by itself. */
+  /** True when `children` is a list, which scrolls and clears the bottom inset by itself. */
   hasList?: boolean;
   children: ReactNode;
 }
@@ -46,7 +46,7 @@ export function Sheet({ title, subtitle, onClose, hasList = false, children }: S
       className="justify-end overflow-hidden"
     >
       <Animated.View style={[PANEL_STYLE, slideStyle]}>
-        <View className="shrink rounded-t-sheet bg-surfaceRaised" style={{ paddingBottom }}>
+        <View className="shrink rounded-t-sheet bg-surfaceRaised">
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="gap-3 px-5 pb-3 pt-2.5">
               <View className="h-1 w-10 self-center rounded-full bg-inputBorder opacity-40" />
@@ -56,8 +56,10 @@ export function Sheet({ title, subtitle, onClose, hasList = false, children }: S
           {hasList ? (
             children
           ) : (
-            <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 px-5">
-              {children}
+            <ScrollView alwaysBounceVertical={false}>
+              <View className="gap-3 px-5" style={{ paddingBottom }}>
+                {children}
+              </View>
             </ScrollView>
           )}
         </View>

@@ -15,12 +15,19 @@ interface TextProps extends Omit<NativeTextProps, 'style'> {
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = 'textPrimary', ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  maxFontSizeMultiplier,
+  ...props
+}: TextProps) {
   const { palette } = useTheme();
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE
+      }
       style={{ ...textStyles[variant], color: palette[color] }}
       {...props}
     />

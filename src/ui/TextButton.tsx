@@ -1,20 +1,19 @@
 import { Pressable } from 'react-native';
 
 import { Text } from './Text';
-import type { ColorName } from './tokens';
 
 interface TextButtonProps {
   label: string;
   onPress: () => void;
-  color?: ColorName;
   textVariant?: 'label' | 'subheading';
+  maxFontScale?: number;
 }
 
 export function TextButton({
   label,
   onPress,
-  color = 'primary',
   textVariant = 'label',
+  maxFontScale,
 }: TextButtonProps) {
   return (
     <Pressable
@@ -22,7 +21,7 @@ export function TextButton({
       onPress={onPress}
       className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
     >
-      <Text variant={textVariant} color={color}>
+      <Text variant={textVariant} color="primary" maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Pressable>

@@ -16,6 +16,7 @@ import { useAnnouncement } from './useAnnouncement';
 const ICONS = { primary: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
+const MAX_FONT_SCALE = 1.5;
 
 /** Keeps the toast above a screen's footer button or floating button. */
 const FOOTER_CLEARANCE = 76;
@@ -68,9 +69,17 @@ function ToastCard({ title, detail, tone = 'primary', action }: ToastContent) {
       >
         <Icon icon={ICONS[tone]} color={tone} size={22} />
         <View className="flex-1 py-3">
-          <Text variant="label">{title}</Text>
+          <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </Text>
           {detail && (
-            <Text variant="caption" color="textSecondary" className="text-left">
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={4}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="text-left"
+            >
               {detail}
             </Text>
           )}
@@ -79,6 +88,7 @@ function ToastCard({ title, detail, tone = 'primary', action }: ToastContent) {
           <TextButton
             label={action.label}
             textVariant="subheading"
+            maxFontScale={MAX_FONT_SCALE}
             onPress={() => {
               hideToast();
               action.onPress();

@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { palettes } from '../../src/ui/tokens';
 import { createPickedFile } from '../backup/backupFiles';
 import { createNote, createPatient } from '../factories';
-import { openTestStores, readRecords } from '../testStores';
 import { launchApp, launchOnDevice } from './launchApp';
+import { readStoredRecords } from './storedData';
 import {
   enterText,
   getListedNames,
@@ -47,9 +47,6 @@ async function chooseBackup(device, text) {
   await openBackup();
   await tap(/^Import,/);
 }
-
-const readStoredRecords = async (device) =>
-  readRecords(await openTestStores({ storage: device.storage.restart() }));
 
 test('1. the first run leads to the empty list', async () => {
   await launchOnDevice();

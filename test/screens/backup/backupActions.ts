@@ -4,7 +4,6 @@ import { act } from 'expo-router/testing-library';
 import { routes } from '../../../src/ui/routes';
 import { createBackupValue, createPickedFile } from '../../backup/backupFiles';
 import type { FakeDeviceServices } from '../../fakes/fakeDeviceServices';
-import { openTestStores, readRecords } from '../../testStores';
 import { advanceTime, tap } from '../userActions';
 
 export function createBackupFile(fields: object) {
@@ -34,9 +33,4 @@ export async function confirmImport(modeLabel: 'Merge' | 'Replace all') {
   await tap(new RegExp(`^${modeLabel}`), 'radio');
   await tap(modeLabel);
   await tap(modeLabel);
-}
-
-/** Returns the records that the next process would read. */
-export async function readStoredRecords({ storage }: FakeDeviceServices) {
-  return readRecords(await openTestStores({ storage: storage.restart() }));
 }

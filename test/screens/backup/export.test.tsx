@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createNote, createPatient } from '../../factories';
-import { pauseStorage, setLifecycleState } from '../lock/lockActions';
 import { launchApp, restartApp } from '../launchApp';
+import { setLifecycleState } from '../lock/lockActions';
+import { pauseStorage } from '../storedData';
 import { advanceTime, spendTimeInBackground, tap } from '../userActions';
 import { exportBackup, openBackup } from './backupActions';
 

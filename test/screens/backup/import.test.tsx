@@ -3,9 +3,10 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createNote, createPatient, generateId } from '../../factories';
 import { launchApp, restartApp } from '../launchApp';
-import { launchUnlocked, pauseStorage } from '../lock/lockActions';
+import { launchUnlocked } from '../lock/lockActions';
+import { pauseStorage, readStoredRecords } from '../storedData';
 import { advanceTime, getListedNames, searchFor, selectChip, tap } from '../userActions';
-import { chooseBackup, confirmImport, readStoredRecords } from './backupActions';
+import { chooseBackup, confirmImport } from './backupActions';
 
 const deviceOnlyPatient = createPatient({ name: 'Abe' });
 const sharedPatient = createPatient({ name: 'Bell' });

@@ -1,4 +1,4 @@
-import { openAddForm, openEditForm, openNewNote, openNote } from '../patients/openScreens';
+import { openAddForm, openEditForm, openNewNote, openNote } from '../openScreens';
 import { tap } from '../userActions';
 
 async function openNoteEditor() {

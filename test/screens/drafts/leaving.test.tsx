@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
+import { performBackGesture, performEscapeGesture, tapTwice } from '../gestures';
 import { restartApp } from '../launchApp';
-import { performBackGesture, performEscapeGesture, tapTwice } from '../patients/gestures';
-import { openAddForm, openEditForm, openNewNote } from '../patients/openScreens';
-import { readStoredRecords } from '../patients/storedData';
+import { openAddForm, openEditForm, openNewNote } from '../openScreens';
+import { readStoredRecords } from '../storedData';
 import { advanceTime, enterText, tap } from '../userActions';
 import { EDITORS, NEW_RECORD_EDITORS } from './editors';
 

@@ -2,8 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { getStoredText } from '../../testStores';
 import { restartApp } from '../launchApp';
-import { openAddForm, openEditForm, openNewNote } from '../patients/openScreens';
-import { readFirstPatient, readStoredRecords } from '../patients/storedData';
+import { openAddForm, openEditForm, openNewNote } from '../openScreens';
+import { readFirstPatient, readStoredRecords } from '../storedData';
 import {
   advanceTime,
   enterText,

@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
+import { tapTwice } from '../gestures';
 import { restartApp } from '../launchApp';
-import { tapTwice } from '../patients/gestures';
-import { openNewNote } from '../patients/openScreens';
-import { readStoredRecords, suspendWrites } from '../patients/storedData';
+import { openNewNote } from '../openScreens';
+import { pauseStorage, readStoredRecords } from '../storedData';
 import { advanceTime, enterText, tap } from '../userActions';
 import { EDITORS, NEW_RECORD_EDITORS } from './editors';
 
@@ -62,19 +62,18 @@ describe.each(NEW_RECORD_EDITORS)('in $editor', ({ openEditor, label, table }) =
 });
 
 describe('during a slow save', () => {
-  let resumeWrites;
+  let resumeStorage;
 
   beforeEach(async () => {
     const { device } = await openNewNote();
     await enterText('Note', 'Typed');
-    resumeWrites = suspendWrites(device);
+    resumeStorage = pauseStorage(device, 'set');
     await tap('Save');
   });
 
   test('Cancel does not offer to discard what is being saved', async () => {
     await tap('Cancel');
-    resumeWrites();
-    await advanceTime();
+    await resumeStorage();
 
     expect(screen.queryByText('Discard changes?')).toBeNull();
     expect(screen.getByRole('button', { name: 'Tue 12 Jan, Typed' })).toBeVisible();

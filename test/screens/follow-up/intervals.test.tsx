@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { performEscapeGesture, tapTwice } from '../patients/gestures';
-import { openAddForm, openEditForm, openFollowUpSheet, openNewNote } from '../patients/openScreens';
-import { readFirstPatient } from '../patients/storedData';
+import { performEscapeGesture, tapTwice } from '../gestures';
+import { openAddForm, openEditForm, openFollowUpSheet, openNewNote } from '../openScreens';
+import { readFirstPatient } from '../storedData';
 import { pickDate, tap } from '../userActions';
 
 const otherPatients = [

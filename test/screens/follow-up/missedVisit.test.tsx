@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { fr } from '../../../src/i18n/fr';
-import { launchWithPatient, openFollowUpSheet, openPatientScreen } from '../patients/openScreens';
-import { readStoredRecords } from '../patients/storedData';
+import { launchWithPatient, openFollowUpSheet, openPatientScreen } from '../openScreens';
+import { readStoredRecords } from '../storedData';
 import { tap } from '../userActions';
 
 const overduePatient = { nextFollowUp: '2027-01-08' };

@@ -1,13 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import * as storeModule from '../../../src/shell/openStores';
-import {
-  openEditForm,
-  openFollowUpSheet,
-  openNewNote,
-  openPatientScreen,
-} from '../patients/openScreens';
-import { readFirstPatient, readStoredRecords } from '../patients/storedData';
+import { openEditForm, openFollowUpSheet, openNewNote, openPatientScreen } from '../openScreens';
+import { readFirstPatient, readStoredRecords } from '../storedData';
 import { enterText, tap } from '../userActions';
 
 const duePatient = { nextFollowUp: '2027-01-14' };

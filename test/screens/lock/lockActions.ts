@@ -30,22 +30,6 @@ export async function setLifecycleState(device: FakeDeviceServices, state: AppLi
   await advanceTime();
 }
 
-/** Blocks every call of the storage method until the returned function is called. */
-export function pauseStorage({ storage }: FakeDeviceServices, methodName: 'get' | 'set') {
-  const method = storage[methodName].bind(storage);
-  let resolveResumed;
-  const resumed = new Promise((resolve) => (resolveResumed = resolve));
-  jest.spyOn(storage, methodName).mockImplementation(async (...args) => {
-    await resumed;
-    return method(...args);
-  });
-
-  return async function resumeStorage() {
-    await act(async () => resolveResumed());
-    await advanceTime();
-  };
-}
-
 /** Returns the headings of every mounted screen and overlay, hidden ones included. */
 export function getMountedHeadings() {
   return screen

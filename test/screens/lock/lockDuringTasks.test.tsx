@@ -8,14 +8,13 @@ import {
   createBackupFile,
   exportBackup,
   openBackup,
-  readStoredRecords,
 } from '../backup/backupActions';
+import { pauseStorage, readStoredRecords } from '../storedData';
 import { advanceTime, enterText, getListedNames, openPatient, tap } from '../userActions';
 import {
   getMountedHeadings,
   launchUnlocked,
   lockApp,
-  pauseStorage,
   serializeTree,
   setLifecycleState,
   unlockApp,

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { openNewNote, openNote } from '../patients/openScreens';
+import { openNewNote, openNote } from '../openScreens';
 import { tap } from '../userActions';
 
 const NOTES = [
@@ -32,6 +32,17 @@ test('the note being edited is not its own last note', async () => {
   await tap('Plan and last note');
 
   expect(screen.queryByText(/^Last note,/)).toBeNull();
+});
+
+test('a missed visit is not the last note', async () => {
+  await openNewNote(
+    {},
+    { notes: [{ visitDate: '2027-01-08', text: 'Did not attend.' }, ...NOTES] },
+  );
+
+  await tap('Plan and last note');
+
+  expect(screen.getByText('Last note, Tue 5 Jan')).toBeVisible();
 });
 
 test('a patient without a plan or a note has no context', async () => {

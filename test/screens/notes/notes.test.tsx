@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
-import { openNewNote, openNote, openPatientScreen } from '../patients/openScreens';
-import { getAccessedKeys, readFirstPatient, readStoredRecords } from '../patients/storedData';
+import { openNewNote, openNote, openPatientScreen } from '../openScreens';
+import { getAccessedKeys, readFirstPatient, readStoredRecords } from '../storedData';
 import { enterText, pickDate, tap } from '../userActions';
 
 async function setVisitDate(date) {

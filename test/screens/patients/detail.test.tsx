@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { tapTwice } from '../gestures';
+import { launchWithPatient, openEditForm, openNote, openPatientScreen } from '../openScreens';
+import { readFirstPatient, readStoredRecords } from '../storedData';
 import { advanceTime, getListedNames, tap } from '../userActions';
-import { launchWithPatient, openEditForm, openPatientScreen } from './openScreens';
-import { readFirstPatient, readStoredRecords } from './storedData';
 
 test('the header shows the name, file number, badge and follow-up date', async () => {
   await openPatientScreen({ nextFollowUp: '2027-01-15' });
@@ -81,9 +82,7 @@ describe('deleting a patient', () => {
 
   test('the confirmation names the patient and counts the notes', () => {
     expect(screen.getByText('Bell · F-1')).toBeOnTheScreen();
-    expect(
-      screen.getByText(/^The patient and their 2 visit notes will be removed/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^The patient and 2 visit notes will be removed/)).toBeOnTheScreen();
   });
 
   test('Cancel keeps the patient', async () => {
@@ -140,4 +139,41 @@ describe('a record that no longer exists', () => {
 
     expect(getListedNames()).toEqual(['Bell']);
   });
+});
+
+describe('a long summary', () => {
+  const clinicalSummary = 'Stable. '.repeat(100);
+
+  test('starts collapsed', async () => {
+    await openPatientScreen({ clinicalSummary });
+
+    expect(screen.getByText(clinicalSummary)).toHaveProp('numberOfLines', 6);
+  });
+
+  test('shows whole after Show all', async () => {
+    await openPatientScreen({ clinicalSummary });
+
+    await tap('Show all');
+
+    expect(screen.getByText(clinicalSummary).props.numberOfLines).toBeUndefined();
+  });
+});
+
+test('the header names the patient once the title has scrolled away', async () => {
+  await openPatientScreen();
+  const layout = { width: 390, height: 800 };
+
+  fireEvent.scroll(screen.getByText('Diagnosis'), {
+    nativeEvent: { contentOffset: { y: 300 }, contentSize: layout, layoutMeasurement: layout },
+  });
+
+  expect(screen.getAllByText('Bell')).toHaveLength(2);
+});
+
+test('two quick taps on Back leave one screen', async () => {
+  await openNote();
+
+  await tapTwice('Back');
+
+  expect(screen.getByRole('button', { name: 'Add visit note' })).toBeVisible();
 });

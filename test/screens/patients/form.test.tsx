@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { openAddForm, openEditForm } from '../openScreens';
+import { readFirstPatient, readStoredRecords } from '../storedData';
 import { advanceTime, enterText, getListedNames, pickDate, tap } from '../userActions';
-import { openAddForm, openEditForm } from './openScreens';
-import { readFirstPatient, readStoredRecords } from './storedData';
 
 describe('adding a patient', () => {
   test('the form shows its fields in order', async () => {

@@ -2,9 +2,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { palettes } from '../../../src/ui/tokens';
 import { restartApp } from '../launchApp';
-import { advanceTime, getListedNames, selectChip, tap } from '../userActions';
-import { launchWithPatient, launchWithPatients } from './openScreens';
-import { suspendWrites } from './storedData';
+import { launchWithPatient, launchWithPatients } from '../openScreens';
+import { pauseStorage } from '../storedData';
+import { getListedNames, selectChip, tap } from '../userActions';
 
 const PATIENTS = [
   { name: 'No date' },
@@ -62,11 +62,10 @@ describe('chips', () => {
 
   test('the list opens on All when All was chosen while Active was still being stored', async () => {
     const { device } = await launchWithPatient();
-    const resumeWrites = suspendWrites(device);
+    const resumeStorage = pauseStorage(device, 'set');
     await selectChip('Active');
     await selectChip('All');
-    resumeWrites();
-    await advanceTime();
+    await resumeStorage();
 
     await restartApp(device);
 

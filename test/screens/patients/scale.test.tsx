@@ -6,9 +6,9 @@ import * as patientText from '../../../src/patients/patientText';
 import * as patientQuery from '../../../src/patients/usePatientQuery';
 import { createNote, createPatient } from '../../factories';
 import { launchApp } from '../launchApp';
+import { launchWithPatients, openAddForm, openNewNote, openPatientScreen } from '../openScreens';
+import { getAccessedKeys } from '../storedData';
 import { advanceTime, enterText, getListedNames, openPatient, tap } from '../userActions';
-import { launchWithPatients, openAddForm, openNewNote, openPatientScreen } from './openScreens';
-import { getAccessedKeys } from './storedData';
 
 const ROW_HEIGHT = 90;
 const VIEWPORT = { x: 0, y: 0, width: 390, height: 800 };

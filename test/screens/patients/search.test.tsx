@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { launchWithPatient, launchWithPatients } from '../openScreens';
 import {
   advanceTime,
   enterText,
@@ -9,7 +10,6 @@ import {
   selectChip,
   tap,
 } from '../userActions';
-import { launchWithPatient, launchWithPatients } from './openScreens';
 
 const PATIENTS = [
   { name: 'Ann Bell', fileNumber: 'F-1', diagnosis: 'Asthma', nextFollowUp: '2027-01-11' },

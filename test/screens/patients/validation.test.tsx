@@ -1,9 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { ScrollView, TextInput } from 'react-native';
 
+import { openAddForm, openEditForm } from '../openScreens';
+import { readFirstPatient } from '../storedData';
 import { enterText, tap } from '../userActions';
-import { openAddForm, openEditForm } from './openScreens';
-import { readFirstPatient } from './storedData';
 
 // React Native's Jest mocks share one mock function between all instances of a component.
 const { focus } = TextInput.prototype;

@@ -4,21 +4,10 @@ import { screen } from 'expo-router/testing-library';
 import { getNotePartitionName, getPatientPartitionName } from '../../../src/records/partitions';
 import { createNote, createPatient } from '../../factories';
 import { getStoredKeys } from '../../testStores';
-import {
-  confirmImport,
-  createBackupFile,
-  exportBackup,
-  openBackup,
-  readStoredRecords,
-} from '../backup/backupActions';
+import { confirmImport, createBackupFile, exportBackup, openBackup } from '../backup/backupActions';
 import { createDevice, launchOnDevice, restartApp } from '../launchApp';
-import {
-  getMountedHeadings,
-  lockApp,
-  pauseStorage,
-  serializeTree,
-  unlockApp,
-} from '../lock/lockActions';
+import { getMountedHeadings, lockApp, serializeTree, unlockApp } from '../lock/lockActions';
+import { pauseStorage, readStoredRecords } from '../storedData';
 import { getListedNames, openPatient, spendTimeInBackground, tap } from '../userActions';
 
 const RECOVERY_TITLE = 'Some data cannot be read';

@@ -2,8 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createFakeDeviceServices } from '../../fakes/fakeDeviceServices';
 import { createDevice, launchOnDevice } from '../launchApp';
-import { launchWithPatients } from '../patients/openScreens';
-import { getAccessedKeys, readStoredRecords } from '../patients/storedData';
+import { launchWithPatients } from '../openScreens';
+import { getAccessedKeys, readStoredRecords } from '../storedData';
 import { getListedNames, openPatient, tap } from '../userActions';
 
 const PATIENTS = [

@@ -1,8 +1,8 @@
-import type { Patient } from '../../../src/records/patient';
-import type { VisitNote } from '../../../src/records/visitNote';
-import { createNote, createPatient } from '../../factories';
-import { launchApp, type StoredData } from '../launchApp';
-import { openPatient, tap } from '../userActions';
+import type { Patient } from '../../src/records/patient';
+import type { VisitNote } from '../../src/records/visitNote';
+import { createNote, createPatient } from '../factories';
+import { launchApp, type StoredData } from './launchApp';
+import { openPatient, tap } from './userActions';
 
 interface OtherData extends Pick<StoredData, 'settings' | 'preferences'> {
   notes?: Partial<VisitNote>[];

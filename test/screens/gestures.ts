@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
-import { advanceTime } from '../userActions';
+import { advanceTime } from './userActions';
 
 /** Presses the button twice before React can render the result of the first press. */
 export async function tapTwice(name: string | RegExp) {
