@@ -57,11 +57,18 @@ export function ImportPreview({ backup, isImporting }: { backup: Backup; isImpor
       </ScreenBody>
       <ScreenFooter>
         {hasPatients && (
-          <Button label={strings.exportFirst} variant="secondary" onPress={exportAll} />
+          <Button
+            label={strings.exportFirst}
+            variant="secondary"
+            size="small"
+            maxFontScale={1.5}
+            onPress={exportAll}
+          />
         )}
         <Button
           label={selectedMode ? strings.modes[selectedMode] : strings.chooseFirst}
           variant={selectedMode === 'replace' ? 'danger' : 'primary'}
+          maxFontScale={1.5}
           isDisabled={selectedMode === null}
           isBusy={isImporting}
           onPress={() => selectedMode && applyImport(selectedMode, summaries[selectedMode])}

@@ -9,18 +9,22 @@ import { CardRow, type CardRowPosition } from '../ui/Card';
 import { routes } from '../ui/routes';
 import { Text } from '../ui/Text';
 
+/** About what the four visible lines hold. A screen reader reads this much of the note. */
+const SPOKEN_TEXT_LENGTH = 200;
+
 export const NoteRow = memo(function NoteRow({
   note,
   ...position
 }: { note: VisitNote } & CardRowPosition) {
   const strings = useStrings().note;
   const dateText = useDateFormatter().formatDate(note.visitDate, 'weekday');
+  const spokenText = note.text.slice(0, SPOKEN_TEXT_LENGTH);
   const isMissed = isMissedVisitNote(note);
 
   return (
     <CardRow
       {...position}
-      accessibilityLabel={[dateText, isMissed && strings.missed, note.text]
+      accessibilityLabel={[dateText, isMissed && strings.missed, spokenText]
         .filter(Boolean)
         .join(', ')}
       onPress={() => router.navigate(routes.note(note.patientId, note.id))}
