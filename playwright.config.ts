@@ -1,11 +1,16 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/findChromium';
-import { previewUrl } from './e2e/support/previewLocation';
+import { previewHost, previewUrl } from './e2e/support/previewLocation';
 
 export default defineConfig({
+  testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
   fullyParallel: true,
+  // The default would be one worker on two cores.
+  workers: 2,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
@@ -13,15 +18,17 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    // A phone does not hint glyphs, and hinting changes the width of text.
-    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        // A phone does not hint glyphs, and hinting changes the width of text.
+        '--font-render-hinting=none',
+        // A request to any other host fails the test, and never leaves the browser.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${previewHost}`,
+      ],
+    },
     screenshot: 'only-on-failure',
   },
-  projects: [
-    { name: 'tasks', testDir: 'e2e/tasks' },
-    // A gallery of states, where a new window would cost more than a test. Storage is still cleared.
-    { name: 'accessibility', testDir: 'e2e/accessibility', use: { reuseContext: true } },
-  ],
   webServer: {
     command: 'npx sucrase-node e2e/support/servePreview.ts',
     cwd: __dirname,

@@ -112,6 +112,8 @@ async function launchApp({ now, records, damage, ...options }: LaunchOptions): P
       'patients' in records ? records : generateRecords({ ...records, today: getToday() }),
       options,
     );
+  } else {
+    await eraseStorage();
   }
   if (damage) await damageStorage(indexedDbStorage, damage);
   updateSimulation({ isLaunchDeferred: false });

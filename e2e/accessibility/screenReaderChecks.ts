@@ -16,7 +16,9 @@ const CONTROL_ROLES = [
 
 /** Describes each violation of WCAG 2.2 A and AA that axe finds. */
 export async function findAxeViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe costs more than running it, so a page that has it gets an empty script instead.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The default mode opens a second page for each run, to merge the results of iframes.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -3,14 +3,8 @@
 import path from 'node:path';
 
 import { reachState, screenStates } from '../states/catalog';
-import {
-  PHONES,
-  setColorScheme,
-  setPhone,
-  waitForInsets,
-  waitUntilStable,
-} from '../support/display';
-import { test } from '../support/fixtures';
+import { test } from '../states/fixtures';
+import { setColorScheme, setPhone, waitForInsets, waitUntilStable } from '../support/display';
 import { enlargeText } from './enlargeText';
 import { selectVariants } from './variants';
 
@@ -29,7 +23,6 @@ for (const locale of new Set(variants.map((variant) => variant.locale))) {
 
     for (const [stateName, state] of Object.entries(screenStates)) {
       test(stateName, async ({ app, page }) => {
-        await setPhone(app, PHONES.regular);
         const subject = await reachState(app, state);
 
         for (const variant of variants.filter((variant) => variant.locale === locale)) {

@@ -1,8 +1,8 @@
 import { routes } from '../../src/ui/routes';
 import type { AppDriver, AppOptions } from '../support/appDriver';
 import { noRecords } from '../support/clinic';
+import { holdProgress } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { holdProgress } from './steps';
 
 async function openExportWarning(app: AppDriver, options?: AppOptions) {
   await app.launch(routes.backup, options);

@@ -1,7 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { AppDriver } from '../support/appDriver';
-import { waitUntilStable } from '../support/display';
+import { PHONES, setPhone, waitUntilStable } from '../support/display';
 import { backupStates } from './backup';
 import { draftStates } from './drafts';
 import { followUpStates } from './followUp';
@@ -34,23 +34,10 @@ export const screenStates: ScreenStates = {
   ...longestContentStates,
 };
 
-/** Longer than every debounce and animation, and shorter than the life of a toast. */
-const MAX_TIMER_DELAY_MS = 3000;
-
-/** Keeps a toast on the screen, however long the state is inspected. */
-async function suspendLongTimers(page: Page): Promise<void> {
-  await page.addInitScript((maxDelay) => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply: (target, _, [callback, delay, ...rest]) =>
-        Reflect.apply(target, window, [delay > maxDelay ? () => {} : callback, delay, ...rest]),
-    });
-  }, MAX_TIMER_DELAY_MS);
-}
-
-/** Brings the app to `state`, and returns the element that characterizes it. */
+/** Brings the app to `state` on a regular phone in light, and returns the element that characterizes it. */
 export async function reachState(app: AppDriver, state: ScreenState): Promise<Locator> {
-  await app.page.emulateMedia({ reducedMotion: 'reduce' });
-  await suspendLongTimers(app.page);
+  await setPhone(app, PHONES.regular);
+  await app.page.emulateMedia({ colorScheme: 'light', reducedMotion: 'reduce' });
   const subject = await state(app);
   await expect(subject).toBeVisible();
   // An overlay that was closed stays mounted for the length of its animation.

@@ -1,6 +1,6 @@
 import { patients } from '../support/clinic';
+import { launchUnlocked, openNewNote, writeNote } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { launchUnlocked, openNewNote, writeNote } from './steps';
 
 // The lock closes an editor, and the automatic prompt then opens the list with its notice.
 export const draftStates: ScreenStates = {

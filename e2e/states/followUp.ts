@@ -1,7 +1,7 @@
 import type { AppDriver } from '../support/appDriver';
 import { patients } from '../support/clinic';
+import { openFollowUpSheet, openPatient, tapWeekTile } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { openFollowUpSheet, openPatient, tapWeekTile } from './steps';
 
 function tapRecordMissed(app: AppDriver) {
   const label = app.strings.followUp.recordMissed(app.formatDate('2027-01-05', 'weekday'));
@@ -27,7 +27,7 @@ export const followUpStates: ScreenStates = {
     await tapRecordMissed(app);
     await app.preview.setRejectsWrites(true);
     await tapWeekTile(app, 1);
-    return app.getToast(app.strings.common.couldNotSave);
+    return app.getText(app.strings.common.couldNotSave);
   },
   async 'follow-up-rebooked-toast'(app) {
     await openFollowUpSheet(app);

@@ -2,9 +2,9 @@ import type { ImportMode } from '../../src/backup/importPlan';
 import { routes } from '../../src/ui/routes';
 import type { AppDriver, AppOptions } from '../support/appDriver';
 import { noRecords, patients } from '../support/clinic';
+import { holdProgress, launchUnlocked, tapImportMode, tapInDialog } from '../support/steps';
 import { createBackupFile, divergentBackupFile } from './backupFiles';
 import type { ScreenState, ScreenStates } from './screenState';
-import { holdProgress, launchUnlocked, tapImportMode, tapInDialog } from './steps';
 
 async function openFile(app: AppDriver, file = divergentBackupFile, options?: AppOptions) {
   await app.launch(routes.backup, options);

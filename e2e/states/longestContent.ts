@@ -2,9 +2,9 @@ import { generateRecords } from '../../dev/sample-data/generateRecords';
 import { routes } from '../../src/ui/routes';
 import { createNote, createPatient } from '../../test/factories';
 import { noRecords } from '../support/clinic';
+import { openFollowUpSheet, openNewNote, openPatient } from '../support/steps';
 import { createBackupFile } from './backupFiles';
 import type { ScreenStates } from './screenState';
-import { openFollowUpSheet, openNewNote, openPatient } from './steps';
 
 function createText(sentence: string, length: number): string {
   return `${''.padEnd(length - 1, sentence)}.`;

@@ -2,8 +2,8 @@ import { MILLISECONDS_PER_DAY } from '../../src/dates/calendarDate';
 import { routes } from '../../src/ui/routes';
 import type { AppDriver } from '../support/appDriver';
 import { notes, patients } from '../support/clinic';
+import { openNewNote, tapWeekChip, writeNote } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { openNewNote, tapWeekChip, writeNote } from './steps';
 
 function openNote(app: AppDriver, note = notes.latest) {
   return app.launch(routes.note(note.patientId, note.id));

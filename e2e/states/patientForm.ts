@@ -2,8 +2,8 @@ import { describePatient } from '../../src/i18n/formatting';
 import { routes } from '../../src/ui/routes';
 import type { AppDriver } from '../support/appDriver';
 import { patients } from '../support/clinic';
+import { tapWeekChip } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { tapWeekChip } from './steps';
 
 async function startNewPatient(app: AppDriver, name = 'Margot Delacroix') {
   await app.launch(routes.newPatient);

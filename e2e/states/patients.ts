@@ -1,7 +1,7 @@
 import { routes } from '../../src/ui/routes';
 import { notes, patients } from '../support/clinic';
+import { openPatient } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { openPatient } from './steps';
 
 export const patientStates: ScreenStates = {
   async 'patient-overdue'(app) {

@@ -1,8 +1,8 @@
 import { routes } from '../../src/ui/routes';
 import { type AppDriver, SIMULATED_RENDER_ERROR } from '../support/appDriver';
 import { patients } from '../support/clinic';
+import { launchLocked, unlockApp } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { launchLocked, unlockApp } from './steps';
 
 function launchDamaged(app: AppDriver) {
   return app.launch(routes.list, { damage: 'patients' });

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../../src/dates/calendarDate';
 import { routes } from '../../src/ui/routes';
 import type { AppDriver } from '../support/appDriver';
+import { tapDay } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { tapDay } from './steps';
 
 async function requestMove(app: AppDriver, targetDate: CalendarDate) {
   await app.launch(routes.schedule);

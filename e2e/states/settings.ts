@@ -1,6 +1,6 @@
 import { routes } from '../../src/ui/routes';
+import { launchUnlocked } from '../support/steps';
 import type { ScreenStates } from './screenState';
-import { launchUnlocked } from './steps';
 
 export const settingsStates: ScreenStates = {
   async 'settings-lock-off'(app) {

@@ -52,13 +52,12 @@ export function createAppDriver(page: Page, locale = 'en-GB') {
 
     /** Starts the app at `route` with the clock at `NOW`. `records` defaults to `clinic`. */
     async launch(route = routes.list, { simulation, ...options }: AppOptions = {}) {
-      await page.addInitScript(
-        ([key, value]) => {
-          if (sessionStorage.getItem(key) === null) sessionStorage.setItem(key, value);
-        },
+      const initScript = await page.addInitScript(
+        ([key, value]) => sessionStorage.setItem(key, value),
         [SIMULATION_KEY, JSON.stringify({ ...simulation, isLaunchDeferred: true })] as const,
       );
       await page.goto(route);
+      await initScript.dispose();
       await preview.launchApp({ now: NOW, records: clinic, ...options });
       await expect(page.getByRole('main')).toBeVisible();
     },

@@ -24,10 +24,11 @@ export const test = baseTest.extend<Fixtures>({
     async ({ context }, provide) => {
       const violations: string[] = [];
 
-      await context.route('**/*', (route, request) => {
-        if (isPreviewRequest(request)) return route.continue();
-        violations.push(`Request: ${request.method()} ${request.url()}`);
-        return route.abort();
+      // Intercepting requests would switch the HTTP cache off, so they are only observed.
+      context.on('request', (request) => {
+        if (!isPreviewRequest(request)) {
+          violations.push(`Request: ${request.method()} ${request.url()}`);
+        }
       });
       await context.routeWebSocket(/./, (webSocket) => {
         violations.push(`WebSocket: ${webSocket.url()}`);
@@ -41,6 +42,7 @@ export const test = baseTest.extend<Fixtures>({
       context.on('weberror', (webError) => violations.push(`Page error: ${webError.error()}`));
 
       await provide(violations);
+      for (const event of ['request', 'console', 'weberror']) context.removeAllListeners(event);
       expect(violations).toEqual([]);
     },
     { auto: true },

@@ -11,10 +11,11 @@ export interface PreviewDriver extends PreviewControls {
   setSafeAreaInsets(insets?: { top: number; bottom: number }): Promise<void>;
 }
 
+// An emulation lasts as long as its session, so each page keeps one.
+const sessions = new WeakMap<Page, CDPSession>();
+
 /** Wraps `window.preview`. A control that restarts the app resolves once the new page has loaded. */
 export function createPreviewDriver(page: Page): PreviewDriver {
-  let session: CDPSession | undefined;
-
   async function callControl(controlName: keyof PreviewControls, controlArguments: unknown[]) {
     await page.evaluate(
       ([name, values]) => Reflect.apply(window.preview[name], undefined, values),
@@ -52,7 +53,8 @@ export function createPreviewDriver(page: Page): PreviewDriver {
     goToBackground: wrapSimulationControl('goToBackground'),
 
     async setSafeAreaInsets(insets = { top: 47, bottom: 34 }) {
-      session ??= await page.context().newCDPSession(page);
+      const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+      sessions.set(page, session);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     },
   };

@@ -28,7 +28,11 @@ createServer(async (request, response) => {
     const filePath = path.extname(pathname) ? path.join(previewDirectory, pathname) : indexPath;
     const content = await readFile(filePath);
     const contentType = CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream';
-    response.writeHead(200, { 'Content-Type': contentType }).end(content);
+    // The names of scripts, styles and fonts contain a hash of their content.
+    const cacheControl = filePath === indexPath ? 'no-store' : 'max-age=3600';
+    response
+      .writeHead(200, { 'Content-Type': contentType, 'Cache-Control': cacheControl })
+      .end(content);
   } catch {
     response.writeHead(404).end();
   }

@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 import type { Download } from '@playwright/test';
 
 import { routes } from '../../src/ui/routes';
-import { tapImportMode, tapInDialog } from '../states/steps';
 import type { AppDriver } from '../support/appDriver';
 import { notes, patients } from '../support/clinic';
 import { expect, test } from '../support/fixtures';
+import { tapImportMode, tapInDialog } from '../support/steps';
 
 const records = {
   patients: [patients.overdue, patients.completed, patients.dueTodayWithoutDetails],

@@ -1,5 +1,5 @@
-import { launchUnlocked, lockApp, unlockApp } from '../states/steps';
 import { expect, test } from '../support/fixtures';
+import { launchUnlocked, lockApp, unlockApp } from '../support/steps';
 
 const NOTE_TEXT = 'HbA1c 7.6%.\nThe phone rang in the middle of this sen';
 

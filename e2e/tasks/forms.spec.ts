@@ -1,7 +1,7 @@
 import { routes } from '../../src/ui/routes';
-import { openNewNote } from '../states/steps';
 import { PHONES } from '../support/display';
 import { expect, test } from '../support/fixtures';
+import { openNewNote } from '../support/steps';
 
 test.use({ viewport: PHONES.small.viewport });
 

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
-import { openFollowUpSheet } from '../states/steps';
 import { expect, test } from '../support/fixtures';
+import { openFollowUpSheet } from '../support/steps';
 
 async function dragDown(handle: Locator, distance: number) {
   const { mouse } = handle.page();

@@ -4,8 +4,8 @@ import type { ImportMode } from '../../src/backup/importPlan';
 import type { CalendarDate } from '../../src/dates/calendarDate';
 import type { Patient } from '../../src/records/patient';
 import { routes } from '../../src/ui/routes';
-import type { AppDriver, AppOptions } from '../support/appDriver';
-import { patients } from '../support/clinic';
+import type { AppDriver, AppOptions } from './appDriver';
+import { patients } from './clinic';
 
 export function openPatient(app: AppDriver, patient = patients.overdue, options?: AppOptions) {
   return app.launch(routes.patient(patient.id), options);
