@@ -79,6 +79,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withAndroidDatabaseSize',
     './plugins/withDataExtractionRules',
+    './plugins/withoutRightToLeftLayout',
   ],
 };
 

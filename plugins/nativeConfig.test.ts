@@ -64,6 +64,10 @@ describe('the release configuration', () => {
     ]);
   });
 
+  test('keeps the layout left to right on Android', () => {
+    expect(release.application.$['android:supportsRtl']).toBe('false');
+  });
+
   test('disables Android backup and references the data extraction rules', () => {
     expect(release.application.$).toMatchObject({
       'android:allowBackup': 'false',
