@@ -8,6 +8,7 @@ const LAYERS = [
   ['settings', 'schedule', 'recovery'],
   ['patients'],
   ['notes', 'backup'],
+  ['editor'],
   ['lock', 'onboarding', 'follow-up', 'drafts'],
   ['ui'],
   ['i18n'],
@@ -15,7 +16,7 @@ const LAYERS = [
   ['records'],
   ['storage'],
   ['device'],
-  ['dates', 'state'],
+  ['dates', 'state', 'utilities'],
 ];
 
 const layerZones = LAYERS.flatMap((layer, layerIndex) =>

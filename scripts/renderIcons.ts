@@ -1,8 +1,9 @@
 /** Renders every PNG in assets/ from assets/icon-glyph.svg and the color tokens. */
 import { chromium } from '@playwright/test';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { findChromium } from '../e2e/support/findChromium';
 import { palettes } from '../src/ui/tokens';
 
 interface IconSpec {
@@ -18,7 +19,6 @@ interface IconSpec {
 }
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const { light, dark } = palettes;
 const lightColors = { glyphColor: light.textInverse, backgroundColor: light.primary };
@@ -34,19 +34,6 @@ const ICON_SPECS: IconSpec[] = [
   { fileName: 'splash-dark.png', ...splashShape, ...darkColors },
   { fileName: 'app-glyph.png', size: 192, glyphScale: 1, glyphColor: light.textInverse },
 ];
-
-function findChromium(): string {
-  const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    searchDirectories
-      .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
-      .find((candidatePath) => existsSync(candidatePath));
-  if (!executablePath) {
-    throw new Error(`CHROMIUM_PATH is unset, and PATH has none of ${CHROMIUM_COMMANDS.join(', ')}`);
-  }
-  return executablePath;
-}
 
 function createIconHtml(spec: IconSpec, glyphSvg: string): string {
   const { size, glyphScale, glyphColor, backgroundColor = 'transparent', cornerScale = 0 } = spec;

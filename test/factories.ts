@@ -1,5 +1,7 @@
-import type { Patient } from '../src/records/patient';
-import type { VisitNote } from '../src/records/visitNote';
+import type { Draft } from '../src/drafts/draft';
+import type { Patient, PatientFields } from '../src/records/patient';
+import { createEntry, sortEntries } from '../src/records/patientEntry';
+import type { VisitNote, VisitNoteFields } from '../src/records/visitNote';
 
 const CREATED_AT = '2026-12-01T09:00:00.000Z';
 
@@ -39,4 +41,45 @@ export function createNote(overrides: Partial<VisitNote> & { patientId: string }
     updatedAt: CREATED_AT,
     ...overrides,
   };
+}
+
+/** Returns one entry for each of `overrides`, in list order. */
+export function createEntries(...overrides: Partial<Patient>[]) {
+  return sortEntries(
+    overrides.map((fields) =>
+      createEntry({ patient: createPatient(fields), lastVisitDate: null, noteCount: 0 }),
+    ),
+  );
+}
+
+export function createPatientFields(overrides: Partial<PatientFields> = {}): PatientFields {
+  const { id, completedAt, createdAt, updatedAt, ...fields } = createPatient(overrides);
+  return fields;
+}
+
+export function createNoteFields(
+  overrides: Partial<VisitNoteFields> & { patientId: string },
+): VisitNoteFields {
+  const { createdAt, updatedAt, ...fields } = createNote(overrides);
+  return fields;
+}
+
+export function createNoteDraft(overrides: Partial<Draft> & { patientId: string }): Draft {
+  return {
+    kind: 'note',
+    recordId: generateId(),
+    isNewRecord: true,
+    values: { text: 'Unfinished text' },
+    editedAt: 0,
+    ...overrides,
+  };
+}
+
+export function createPatientDraft(overrides: Partial<Draft> & { patientId: string }): Draft {
+  return createNoteDraft({
+    kind: 'patient',
+    recordId: overrides.patientId,
+    values: { name: 'Unfinished name' },
+    ...overrides,
+  });
 }

@@ -1,13 +1,8 @@
 import { getNotePartitionName, getPatientPartitionName } from '../src/records/partitions';
+import { createNoteFields } from './factories';
 import { FakeStorage } from './fakes/fakeStorage';
+import { getEntry, openTestStores, readRecords, restartStores } from './testStores';
 import storedValues from './samples/storage-format-1.json';
-import {
-  createNoteFields,
-  getEntry,
-  openTestStores,
-  readRecords,
-  restartStores,
-} from './testStores';
 
 // The sample is what installed apps hold. Never regenerate it: add a new one for a new format.
 

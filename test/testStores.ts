@@ -1,11 +1,7 @@
-import type { Draft } from '../src/drafts/draft';
-import type { Patient, PatientFields } from '../src/records/patient';
-import { createEntry, sortEntries } from '../src/records/patientEntry';
 import { findEntry } from '../src/records/patientIndex';
 import { readRecordSet, type RecordSet } from '../src/records/recordSet';
-import type { VisitNoteFields } from '../src/records/visitNote';
 import { openStores, type Stores } from '../src/shell/openStores';
-import { createNote, createPatient, generateId } from './factories';
+import { generateId } from './factories';
 import { FakeClock } from './fakes/fakeClock';
 import { FakeStorage, FakeStorageMarker } from './fakes/fakeStorage';
 
@@ -67,45 +63,4 @@ export function getStoredText(storage: FakeStorage) {
 
 export function getStoredKeys(storage: FakeStorage, prefix: string) {
   return [...storage.values.keys()].filter((key) => key.startsWith(prefix));
-}
-
-/** Returns one entry for each of `overrides`, in list order. */
-export function createEntries(...overrides: Partial<Patient>[]) {
-  return sortEntries(
-    overrides.map((fields) =>
-      createEntry({ patient: createPatient(fields), lastVisitDate: null, noteCount: 0 }),
-    ),
-  );
-}
-
-export function createPatientFields(overrides: Partial<PatientFields> = {}): PatientFields {
-  const { id, completedAt, createdAt, updatedAt, ...fields } = createPatient(overrides);
-  return fields;
-}
-
-export function createNoteFields(
-  overrides: Partial<VisitNoteFields> & { patientId: string },
-): VisitNoteFields {
-  const { createdAt, updatedAt, ...fields } = createNote(overrides);
-  return fields;
-}
-
-export function createNoteDraft(overrides: Partial<Draft> & { patientId: string }): Draft {
-  return {
-    kind: 'note',
-    recordId: generateId(),
-    isNewRecord: true,
-    values: { text: 'Unfinished text' },
-    editedAt: 0,
-    ...overrides,
-  };
-}
-
-export function createPatientDraft(overrides: Partial<Draft> & { patientId: string }): Draft {
-  return createNoteDraft({
-    kind: 'patient',
-    recordId: overrides.patientId,
-    values: { name: 'Unfinished name' },
-    ...overrides,
-  });
 }

@@ -7,7 +7,6 @@ import { advanceClock, clock } from '../stand-ins/clock';
 import { eraseStorage, indexedDbStorage } from '../stand-ins/indexedDbStorage';
 import { suspendStorage } from '../stand-ins/simulatedStorage';
 import {
-  type FileFault,
   isAppRunning,
   type SimulatedAuthentication,
   updateSimulation,
@@ -37,10 +36,6 @@ export interface RestartingControls {
     generatorOptions: Omit<GeneratorOptions, 'today'>,
     options?: StoredOptions,
   ): Promise<void>;
-  /** Like `loadSamples`, with `records`. */
-  loadRecords(records: RecordSet, options?: StoredOptions): Promise<void>;
-  setSettings(changes: Partial<Settings>): Promise<void>;
-  setPreferences(changes: Partial<Preferences>): Promise<void>;
   /** `damage` defaults to `patients`. */
   damageStorage(damage?: StorageDamage): Promise<void>;
   eraseEverything(): Promise<void>;
@@ -52,7 +47,6 @@ export interface SimulationControls {
   /** Prepares the device and starts the app without a second page load. Needs `isLaunchDeferred`. */
   launchApp(options: LaunchOptions): Promise<void>;
   setAuthenticationResult(result: SimulatedAuthentication): Promise<void>;
-  setFileFault(fileFault: FileFault): Promise<void>;
   setRejectsReads(rejectsReads: boolean): Promise<void>;
   setRejectsWrites(rejectsWrites: boolean): Promise<void>;
   /** Delays each of the app's storage calls. */
@@ -71,7 +65,7 @@ declare global {
   }
 }
 
-const DEFAULT_BACKGROUND_MILLISECONDS = 61_000;
+const DEFAULT_BACKGROUND_MS = 61_000;
 
 /** The app is killed first, because it would overwrite the changes from the state in its memory. */
 async function restartAfter(changeStorage?: () => Promise<void>): Promise<void> {
@@ -124,17 +118,6 @@ export const previewControls: PreviewControls = {
   loadSamples: (options) => loadRecords(generateRecords({ today: getToday() }), options),
   loadGenerated: (generatorOptions, options) =>
     loadRecords(generateRecords({ ...generatorOptions, today: getToday() }), options),
-  loadRecords,
-  setSettings: (changes) =>
-    restartAfter(async () => {
-      const { settingsStore } = await openStoresDirectly();
-      await settingsStore.settings.update(changes);
-    }),
-  setPreferences: (changes) =>
-    restartAfter(async () => {
-      const { settingsStore } = await openStoresDirectly();
-      await settingsStore.preferences.update(changes);
-    }),
   damageStorage: (damage = 'patients') =>
     restartAfter(() => damageStorage(indexedDbStorage, damage)),
   eraseEverything: () => restartAfter(eraseStorage),
@@ -142,10 +125,9 @@ export const previewControls: PreviewControls = {
 
   launchApp,
   setAuthenticationResult: async (result) => updateSimulation({ authenticationResult: result }),
-  setFileFault: async (fileFault) => updateSimulation({ fileFault }),
   setRejectsReads: async (rejectsReads) => updateSimulation({ rejectsReads }),
   setRejectsWrites: async (rejectsWrites) => updateSimulation({ rejectsWrites }),
   setStorageDelay: async (milliseconds) => updateSimulation({ storageDelay: milliseconds }),
   suspendStorage: async (allowedCallCount = 0) => suspendStorage(allowedCallCount),
-  goToBackground: (milliseconds = DEFAULT_BACKGROUND_MILLISECONDS) => goToBackground(milliseconds),
+  goToBackground: (milliseconds = DEFAULT_BACKGROUND_MS) => goToBackground(milliseconds),
 };

@@ -13,7 +13,7 @@ import type { PreviewControls } from '../controls/previewControls';
 import { getSimulation, type SimulatedAuthentication } from '../stand-ins/simulation';
 import './controlPanel.css';
 
-const SLOW_STORAGE_DELAY_MILLISECONDS = 300;
+const SLOW_STORAGE_DELAY_MS = 300;
 
 const AUTHENTICATION_OPTIONS: { result: SimulatedAuthentication; label: string }[] = [
   { result: 'success', label: 'Success' },
@@ -104,9 +104,7 @@ export function ControlPanel({ controls, onRestart }: ControlPanelProps) {
           icon={Hourglass}
           label="Slow storage"
           defaultChecked={simulation.storageDelay > 0}
-          onChange={(isChecked) =>
-            controls?.setStorageDelay(isChecked ? SLOW_STORAGE_DELAY_MILLISECONDS : 0)
-          }
+          onChange={(isChecked) => controls?.setStorageDelay(isChecked ? SLOW_STORAGE_DELAY_MS : 0)}
         />
         <ActionRow
           icon={DatabaseZap}

@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, getWeekdayIndex } from '../../src/dates/calendarDate';
 import type { Random } from './random';
 
-export type Scenario =
+export type FollowUpScenario =
   | 'overdue'
   | 'seenNotRebooked'
   | 'dueToday'
@@ -11,7 +11,7 @@ export type Scenario =
   | 'noDate'
   | 'completed';
 
-const SCENARIO_COUNTS: [Scenario, number][] = [
+const SCENARIO_COUNTS: [FollowUpScenario, number][] = [
   ['overdue', 4],
   ['seenNotRebooked', 1],
   ['dueToday', 4],
@@ -63,7 +63,7 @@ interface FollowUpDates {
 }
 
 export function pickFollowUpDates(
-  scenario: Scenario,
+  scenario: FollowUpScenario,
   calendar: ClinicCalendar,
   { pickItem }: Random,
 ): FollowUpDates {

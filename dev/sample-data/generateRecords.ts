@@ -4,12 +4,17 @@ import {
   MILLISECONDS_PER_DAY,
   toUtcMidnight,
 } from '../../src/dates/calendarDate';
+import { toTimestamp } from '../../src/dates/timestamp';
 import type { Patient } from '../../src/records/patient';
 import type { RecordSet } from '../../src/records/recordSet';
-import { toTimestamp } from '../../src/records/versioning';
 import { MISSED_VISIT_PREFIXES, type VisitNote } from '../../src/records/visitNote';
 import { type Condition, CONDITIONS, GENERAL_SENTENCES } from './conditions';
-import { createClinicCalendar, pickFollowUpDates, type Scenario, SCENARIOS } from './followUpDates';
+import {
+  createClinicCalendar,
+  pickFollowUpDates,
+  type FollowUpScenario,
+  SCENARIOS,
+} from './followUpDates';
 import { getName } from './names';
 import { createRandom, getCyclicItem, type Random } from './random';
 
@@ -30,7 +35,7 @@ export interface GeneratorOptions {
 // Coprime with the scenario count. Spreads each scenario over the patients and the name groups.
 const SCENARIO_INDEX_STEP = 47;
 const MAX_HISTORY_DAY_COUNT = 10 * 365;
-const NOTE_TIME_OF_DAY_MILLISECONDS = 9 * 60 * 60 * 1000;
+const NOTE_TIME_OF_DAY_MS = 9 * 60 * 60 * 1000;
 
 /** Returns invented records, the same for the same `options`. Runs on Hermes without `Intl`. */
 export function generateRecords(options: GeneratorOptions): RecordSet {
@@ -89,13 +94,17 @@ export function generateRecords(options: GeneratorOptions): RecordSet {
 }
 
 /** A completed patient has the whole course: the first visit, every review and the discharge. */
-function pickNoteCount({ reviewNotes }: Condition, scenario: Scenario, random: Random): number {
+function pickNoteCount(
+  { reviewNotes }: Condition,
+  scenario: FollowUpScenario,
+  random: Random,
+): number {
   if (scenario === 'completed') return reviewNotes.length + 2;
   return random.getInteger(2, reviewNotes.length + 1);
 }
 
 function getNoteInstant(visitDate: CalendarDate): number {
-  return toUtcMidnight(visitDate) + NOTE_TIME_OF_DAY_MILLISECONDS;
+  return toUtcMidnight(visitDate) + NOTE_TIME_OF_DAY_MS;
 }
 
 /** Returns the oldest first. Notes are whole weeks apart, unless there are too many for that. */
@@ -113,7 +122,7 @@ function pickNoteTimestamps(lastNoteDate: CalendarDate, noteCount: number, rando
 
 function getNoteText(
   condition: Condition,
-  scenario: Scenario,
+  scenario: FollowUpScenario,
   noteIndex: number,
   noteCount: number,
 ): string {

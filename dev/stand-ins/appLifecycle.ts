@@ -4,7 +4,7 @@ import { advanceClock } from './clock';
 import { sleep } from './sleep';
 
 // Real time between two simulated states, in which the app renders and writes.
-const TRANSITION_MILLISECONDS = 100;
+const TRANSITION_MS = 100;
 
 function getPageState(): AppLifecycleState {
   return document.hidden ? 'background' : 'active';
@@ -21,9 +21,9 @@ export const appLifecycle: AppLifecycle = {
 /** Leaves the foreground as iOS does, advances the clock by `milliseconds`, and returns. */
 export async function goToBackground(milliseconds: number): Promise<void> {
   state.setSnapshot('inactive');
-  await sleep(TRANSITION_MILLISECONDS);
+  await sleep(TRANSITION_MS);
   state.setSnapshot('background');
-  await sleep(TRANSITION_MILLISECONDS);
+  await sleep(TRANSITION_MS);
   advanceClock(milliseconds);
   state.setSnapshot(getPageState());
 }

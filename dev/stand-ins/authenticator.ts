@@ -3,7 +3,7 @@ import { getSimulation } from './simulation';
 import { sleep } from './sleep';
 
 // About as long as a face scan, so that the lock screen is visible before a success.
-const PROMPT_DURATION_MILLISECONDS = 500;
+const PROMPT_DURATION_MS = 500;
 
 export const authenticator: Authenticator = {
   async hasCredential() {
@@ -16,7 +16,7 @@ export const authenticator: Authenticator = {
 
   async authenticate() {
     const { authenticationResult } = getSimulation();
-    await sleep(PROMPT_DURATION_MILLISECONDS);
+    await sleep(PROMPT_DURATION_MS);
     return authenticationResult === 'success' || authenticationResult === 'cancelled'
       ? authenticationResult
       : 'failed';

@@ -26,6 +26,8 @@ export const standInDeviceServices: DeviceServices = {
   clock,
   // The phone frame's status bar follows this attribute.
   setAppearance: (appearance) => window.frameElement?.setAttribute('data-appearance', appearance),
+  // In a browser, the alert and status roles announce errors and toasts.
+  announce() {},
   moveAccessibilityFocus,
   getLocale: () => navigator.language,
   generateId: () => crypto.randomUUID(),

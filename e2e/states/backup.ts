@@ -1,7 +1,7 @@
 import { routes } from '../../src/ui/routes';
 import type { AppDriver, AppOptions } from '../support/appDriver';
 import { noRecords } from '../support/clinic';
-import { holdProgress } from '../support/steps';
+import { suspendDuringProgress } from '../support/steps';
 import type { ScreenStates } from './screenState';
 
 async function openExportWarning(app: AppDriver, options?: AppOptions) {
@@ -43,7 +43,7 @@ export const backupStates: ScreenStates = {
   },
   async 'export-progress'(app) {
     await openExportWarning(app, { records: {} });
-    return holdProgress(app, app.strings.backup.exporting, () =>
+    return suspendDuringProgress(app, app.strings.backup.exporting, () =>
       app.tap(app.strings.backup.createFile),
     );
   },

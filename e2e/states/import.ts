@@ -2,7 +2,12 @@ import type { ImportMode } from '../../src/backup/importPlan';
 import { routes } from '../../src/ui/routes';
 import type { AppDriver, AppOptions } from '../support/appDriver';
 import { noRecords, patients } from '../support/clinic';
-import { holdProgress, launchUnlocked, tapImportMode, tapInDialog } from '../support/steps';
+import {
+  suspendDuringProgress,
+  launchUnlocked,
+  tapImportMode,
+  tapInDialog,
+} from '../support/steps';
 import { createBackupFile, divergentBackupFile } from './backupFiles';
 import type { ScreenState, ScreenStates } from './screenState';
 
@@ -49,7 +54,7 @@ export const importStates: ScreenStates = {
   },
   async 'import-comparing'(app) {
     await app.launch(routes.backup, { records: {} });
-    return holdProgress(app, app.strings.import.comparing, () =>
+    return suspendDuringProgress(app, app.strings.import.comparing, () =>
       app.chooseFile(app.strings.backup.import, divergentBackupFile),
     );
   },
@@ -69,12 +74,12 @@ export const importStates: ScreenStates = {
   async 'import-preview-replace'(app) {
     await openFile(app);
     await tapImportMode(app, 'replace');
-    return app.getControl(app.strings.import.seeWho).last();
+    return app.getControl(app.strings.import.showAffectedPatients).last();
   },
   async 'import-who-changes-sheet'(app) {
     await openFile(app);
-    await app.getControl(app.strings.import.seeWho).last().click();
-    return app.getDialog(app.strings.import.whoChanges);
+    await app.getControl(app.strings.import.showAffectedPatients).last().click();
+    return app.getDialog(app.strings.import.affectedPatientsTitle);
   },
   async 'import-merge-dialog'(app) {
     await requestImport(app, 'merge');
@@ -86,7 +91,7 @@ export const importStates: ScreenStates = {
   },
   async 'import-progress'(app) {
     await requestImport(app, 'merge');
-    return holdProgress(app, app.strings.import.importing, () => confirmMerge(app));
+    return suspendDuringProgress(app, app.strings.import.importing, () => confirmMerge(app));
   },
   async 'import-could-not-save'(app) {
     await requestImport(app, 'merge');

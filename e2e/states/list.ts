@@ -27,12 +27,12 @@ export const listStates: ScreenStates = {
   },
   async 'list-overdue'(app) {
     await app.launch();
-    await app.tap(app.strings.list.filters.overdue, 'tab');
+    await app.tap(app.strings.list.filters.overdue, 'radio');
     return app.getControl(patients.seenNotRebooked.name);
   },
   async 'list-completed'(app) {
     await app.launch();
-    await app.tap(app.strings.list.filters.completed, 'tab');
+    await app.tap(app.strings.list.filters.completed, 'radio');
     return app.getControl(patients.completed.name);
   },
   async 'list-without-date'(app) {
@@ -53,7 +53,7 @@ export const listStates: ScreenStates = {
   },
   async 'list-filter-no-results'(app) {
     await app.launch(routes.list, { records: { patients: [patients.later], notes: [] } });
-    await app.tap(app.strings.list.filters.overdue, 'tab');
+    await app.tap(app.strings.list.filters.overdue, 'radio');
     return app.getText(app.strings.list.noFilterMatchesText);
   },
   async 'list-backup-reminder'(app) {

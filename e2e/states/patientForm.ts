@@ -64,7 +64,9 @@ export const patientFormStates: ScreenStates = {
   async 'patient-form-date-cleared'(app) {
     await openEditForm(app);
     await app.tap(app.strings.followUp.clearDate);
-    return app.getText(app.strings.followUp.removes(app.formatDate('2027-01-05', 'weekday')));
+    return app.getText(
+      app.strings.followUp.clearDateWarning(app.formatDate('2027-01-05', 'weekday')),
+    );
   },
   async 'patient-form-returning-patient'(app) {
     await openEditForm(app, patients.completed);

@@ -40,7 +40,7 @@ export const recoveryStates: ScreenStates = {
   async 'recovery-nothing-readable'(app) {
     const records = { patients: [patients.noDate], notes: [] };
     await app.launch(routes.list, { records, damage: 'patients' });
-    return app.getControl(app.strings.recovery.startOver);
+    return app.getControl(app.strings.recovery.continueWithoutRecords);
   },
   async 'recovery-partial-export-toast'(app) {
     await launchDamaged(app);

@@ -36,16 +36,12 @@ export function createPreviewDriver(page: Page): PreviewDriver {
   return {
     loadSamples: wrapRestartingControl('loadSamples'),
     loadGenerated: wrapRestartingControl('loadGenerated'),
-    loadRecords: wrapRestartingControl('loadRecords'),
-    setSettings: wrapRestartingControl('setSettings'),
-    setPreferences: wrapRestartingControl('setPreferences'),
     damageStorage: wrapRestartingControl('damageStorage'),
     eraseEverything: wrapRestartingControl('eraseEverything'),
     restartApp: wrapRestartingControl('restartApp'),
 
     launchApp: wrapSimulationControl('launchApp'),
     setAuthenticationResult: wrapSimulationControl('setAuthenticationResult'),
-    setFileFault: wrapSimulationControl('setFileFault'),
     setRejectsReads: wrapSimulationControl('setRejectsReads'),
     setRejectsWrites: wrapSimulationControl('setRejectsWrites'),
     setStorageDelay: wrapSimulationControl('setStorageDelay'),

@@ -76,7 +76,11 @@ export async function launchUnlocked(app: AppDriver) {
 const SLOW_STORAGE_DELAY_MS = 60;
 
 /** Stops the storage during the task that `startTask` starts, and returns its progress bar. */
-export async function holdProgress(app: AppDriver, title: string, startTask: () => Promise<void>) {
+export async function suspendDuringProgress(
+  app: AppDriver,
+  title: string,
+  startTask: () => Promise<void>,
+) {
   await app.preview.setStorageDelay(SLOW_STORAGE_DELAY_MS);
   await app.preview.suspendStorage(1);
   await startTask();

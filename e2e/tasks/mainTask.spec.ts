@@ -22,7 +22,7 @@ test('a new user adds a patient, logs a visit and finds them overdue after a rel
 
   await app.preview.goToBackground(8 * MILLISECONDS_PER_DAY);
   await page.reload();
-  await app.tap('Overdue', 'tab');
+  await app.tap('Overdue', 'radio');
 
   await expect(app.getControl('Margot Delacroix')).toHaveAccessibleName(
     'Margot Delacroix, F-001, Overdue, Next follow-up Tuesday 19 January, Last visit 12 Jan',

@@ -32,5 +32,5 @@ test('the frame gives the app the safe-area insets of a phone', async ({ page })
 test('the sample control loads 120 patients', async ({ page }) => {
   await page.getByRole('button', { name: 'Load sample patients' }).click();
 
-  await expect(getPhoneScreen(page).getByRole('tab', { name: 'All, 120' })).toBeVisible();
+  await expect(getPhoneScreen(page).getByRole('radio', { name: 'All, 120' })).toBeVisible();
 });

@@ -30,7 +30,12 @@ export function AffectedPatientsSheet({
   const listProps = useListProps();
 
   return (
-    <Sheet title={strings.whoChanges} subtitle={strings.modes[mode]} onClose={onClose} hasList>
+    <Sheet
+      title={strings.affectedPatientsTitle}
+      subtitle={strings.modes[mode]}
+      onClose={onClose}
+      hasList
+    >
       <FlatList
         {...listProps}
         tabIndex={0}

@@ -6,7 +6,7 @@ import { useStrings } from '../i18n/I18nContext';
 import { usePreference, useSettingsStore } from '../settings-store/SettingsStoreContext';
 import { Notice } from '../ui/Notice';
 import { routes } from '../ui/routes';
-import { useTrySave } from '../ui/toast';
+import { useTrySave } from '../ui/useTrySave';
 import { isBackupReminderDue } from './backupReminder';
 
 export function useIsBackupReminderDue(): boolean {
@@ -22,7 +22,8 @@ export function BackupReminderNotice() {
   const { preferences } = useSettingsStore();
   const trySave = useTrySave();
 
-  const snooze = () => trySave(() => preferences.update({ backupReminderSnoozedAt: clock.now() }));
+  const snoozeReminder = () =>
+    trySave(() => preferences.update({ backupReminderSnoozedAt: clock.now() }));
 
   return (
     <Notice
@@ -31,7 +32,7 @@ export function BackupReminderNotice() {
       text={strings.reminder}
       actions={[
         { label: strings.backUpNow, onPress: () => router.navigate(routes.backup) },
-        { label: strings.later, onPress: snooze },
+        { label: strings.later, onPress: snoozeReminder },
       ]}
     />
   );

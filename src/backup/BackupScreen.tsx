@@ -18,7 +18,7 @@ import { MenuRow } from '../ui/MenuRow';
 import { Notice } from '../ui/Notice';
 import { Screen, ScreenBody, ScreenHeader, ScreenTitle } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { useTrySave } from '../ui/toast';
+import { useTrySave } from '../ui/useTrySave';
 import { confirmExport } from './backupReminder';
 import { RecordCounts } from './RecordCounts';
 import { useExport } from './useExport';
@@ -73,7 +73,7 @@ function ExportQuestion() {
   const strings = useStrings().backup;
   const settingsStore = useSettingsStore();
   const trySave = useTrySave();
-  const answer = (isSavedSafely: boolean) =>
+  const saveAnswer = (isSavedSafely: boolean) =>
     trySave(() => confirmExport(settingsStore, isSavedSafely));
 
   return (
@@ -83,8 +83,8 @@ function ExportQuestion() {
       text={strings.savedQuestion}
       detail={strings.savedQuestionText}
       actions={[
-        { label: strings.savedYes, onPress: () => answer(true) },
-        { label: strings.savedNo, onPress: () => answer(false) },
+        { label: strings.savedYes, onPress: () => saveAnswer(true) },
+        { label: strings.savedNo, onPress: () => saveAnswer(false) },
       ]}
     />
   );

@@ -64,7 +64,7 @@ export function ImportModeCard({ mode, summary, isSelected, onSelect }: ImportMo
       </Pressable>
       {affectedPatients.length > 0 && (
         <View className="-mt-[18px] flex-row pb-0.5 pl-[49px] pr-4">
-          <TextButton label={strings.import.seeWho} onPress={showAffectedPatients} />
+          <TextButton label={strings.import.showAffectedPatients} onPress={showAffectedPatients} />
         </View>
       )}
     </View>

@@ -1,21 +1,51 @@
 import { createPatient } from '../../test/factories';
 import { openTestStores, restartStores } from '../../test/testStores';
-import { yieldToEventLoop } from '../state/progress';
-import { confirmExport, isBackupReminderDue, trackChangesSinceBackup } from './backupReminder';
+import { MILLISECONDS_PER_DAY } from '../dates/calendarDate';
+import { yieldToEventLoop } from '../utilities/progress';
+import {
+  confirmExport,
+  isBackupReminderDue,
+  recordExport,
+  trackChangesSinceBackup,
+} from './backupReminder';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const NOW = Date.parse('2027-01-12T10:00:00Z');
 
 describe('isBackupReminderDue', () => {
   test.each([
     [false, 'nothing changed', null, null],
-    [false, 'the first change is 1 ms short of 7 days old', NOW - 7 * DAY_MS + 1, null],
-    [true, 'the first change is 7 days old', NOW - 7 * DAY_MS, null],
-    [false, '"Later" is 1 ms short of 7 days old', NOW - 30 * DAY_MS, NOW - 7 * DAY_MS + 1],
-    [true, '"Later" is 7 days old', NOW - 30 * DAY_MS, NOW - 7 * DAY_MS],
-    [false, 'the clock was set back 1 day since the first change', NOW + DAY_MS, null],
-    [true, 'the first change is dated a year ahead', NOW + 365 * DAY_MS, null],
-    [true, '"Later" is dated a year ahead', NOW - 30 * DAY_MS, NOW + 365 * DAY_MS],
+    [
+      false,
+      'the first change is 1 ms short of 7 days old',
+      NOW - 7 * MILLISECONDS_PER_DAY + 1,
+      null,
+    ],
+    [true, 'the first change is 7 days old', NOW - 7 * MILLISECONDS_PER_DAY, null],
+    [
+      false,
+      '"Later" is 1 ms short of 7 days old',
+      NOW - 30 * MILLISECONDS_PER_DAY,
+      NOW - 7 * MILLISECONDS_PER_DAY + 1,
+    ],
+    [
+      true,
+      '"Later" is 7 days old',
+      NOW - 30 * MILLISECONDS_PER_DAY,
+      NOW - 7 * MILLISECONDS_PER_DAY,
+    ],
+    [
+      false,
+      'the clock was set back 1 day since the first change',
+      NOW + MILLISECONDS_PER_DAY,
+      null,
+    ],
+    [true, 'the first change is dated a year ahead', NOW + 365 * MILLISECONDS_PER_DAY, null],
+    [
+      true,
+      '"Later" is dated a year ahead',
+      NOW - 30 * MILLISECONDS_PER_DAY,
+      NOW + 365 * MILLISECONDS_PER_DAY,
+    ],
   ])('it is %s when %s', (expected, _, firstChangeSinceBackupAt, backupReminderSnoozedAt) => {
     expect(isBackupReminderDue({ firstChangeSinceBackupAt, backupReminderSnoozedAt }, NOW)).toBe(
       expected,
@@ -36,11 +66,9 @@ describe('change tracking', () => {
     await stores.recordStore.replaceAll({ patients: [patient], notes: [] });
   }
 
-  function recordExport() {
-    return stores.settingsStore.preferences.update({
-      exportedDataVersion: stores.recordStore.index.getSnapshot().dataVersion,
-      isExportUnconfirmed: true,
-    });
+  function exportRecords() {
+    const { dataVersion } = stores.recordStore.index.getSnapshot();
+    return recordExport(stores.settingsStore, dataVersion, stores.clock.now());
   }
 
   /** Waits for the tracker's write first. */
@@ -60,7 +88,7 @@ describe('change tracking', () => {
 
   test('only the first change is recorded', async () => {
     await changeRecords();
-    stores.clock.advance(DAY_MS);
+    stores.clock.advance(MILLISECONDS_PER_DAY);
     await changeRecords();
 
     expect(await getFirstChangeAt()).toBe(NOW);
@@ -91,17 +119,17 @@ describe('change tracking', () => {
     await yieldToEventLoop();
 
     stores.storage.rejectsWrites = false;
-    stores.clock.advance(DAY_MS);
+    stores.clock.advance(MILLISECONDS_PER_DAY);
     await changeRecords();
 
-    expect(await getFirstChangeAt()).toBe(NOW + DAY_MS);
+    expect(await getFirstChangeAt()).toBe(NOW + MILLISECONDS_PER_DAY);
   });
 
   describe('after a change and an export', () => {
     beforeEach(async () => {
       await changeRecords();
-      await recordExport();
-      stores.clock.advance(DAY_MS);
+      await exportRecords();
+      stores.clock.advance(MILLISECONDS_PER_DAY);
     });
 
     test('the export alone does not count as a backup', async () => {
@@ -128,17 +156,17 @@ describe('change tracking', () => {
 
     test('a change after the confirmation starts a new interval', async () => {
       await confirmExport(stores.settingsStore, true);
-      stores.clock.advance(DAY_MS);
+      stores.clock.advance(MILLISECONDS_PER_DAY);
       await changeRecords();
 
-      expect(await getFirstChangeAt()).toBe(NOW + 2 * DAY_MS);
+      expect(await getFirstChangeAt()).toBe(NOW + 2 * MILLISECONDS_PER_DAY);
     });
 
     test('a change between the export and the confirmation is not backed up', async () => {
       await changeRecords();
       await confirmExport(stores.settingsStore, true);
 
-      expect(await getFirstChangeAt()).toBe(NOW + DAY_MS);
+      expect(await getFirstChangeAt()).toBe(NOW + MILLISECONDS_PER_DAY);
     });
   });
 });

@@ -1,9 +1,10 @@
 import { MILLISECONDS_PER_DAY } from '../dates/calendarDate';
+import { toTimestamp } from '../dates/timestamp';
 import type { Clock } from '../device/deviceServices';
 import type { RecordStore } from '../records/recordStore';
 import type { Preferences } from '../settings-store/settings';
 import type { SettingsStore } from '../settings-store/settingsStore';
-import { ignoreError } from '../state/ignoreError';
+import { ignoreError } from '../utilities/ignoreError';
 
 const REMINDER_INTERVAL_MS = 7 * MILLISECONDS_PER_DAY;
 
@@ -40,6 +41,16 @@ export function trackChangesSinceBackup(
     observable.subscribe(recordFirstChange),
   );
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+/** Records an export, which counts as a backup only after `confirmExport`. */
+export async function recordExport(
+  { settings, preferences }: SettingsStore,
+  exportedDataVersion: string | null,
+  now: number,
+) {
+  await settings.update({ lastExportAt: toTimestamp(now) });
+  await preferences.update({ exportedDataVersion, isExportUnconfirmed: true });
 }
 
 /** Records the user's answer to whether the last export was saved somewhere safe. */

@@ -1,10 +1,5 @@
-import { createNote, createPatient } from '../../test/factories';
-import {
-  createNoteDraft,
-  openSeededStores,
-  readRecords,
-  restartStores,
-} from '../../test/testStores';
+import { createNote, createNoteDraft, createPatient } from '../../test/factories';
+import { openSeededStores, readRecords, restartStores } from '../../test/testStores';
 import { importBackup, previewImport } from './importBackup';
 
 const devicePatient = createPatient({ name: 'Bell' });

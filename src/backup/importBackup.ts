@@ -1,6 +1,6 @@
 import { readRecordSet, type RecordSet } from '../records/recordSet';
 import type { RecordStore } from '../records/recordStore';
-import type { ProgressListener } from '../state/progress';
+import type { ProgressListener } from '../utilities/progress';
 import { hasChanges, type ImportMode, type ImportSummary, planImport } from './importPlan';
 
 const NO_RECORDS: RecordSet = { patients: [], notes: [] };

@@ -2,9 +2,13 @@ import type { CalendarDate } from '../dates/calendarDate';
 import type { PickedFile } from '../device/deviceServices';
 import type { RecordStore } from '../records/recordStore';
 import type { SettingsStore } from '../settings-store/settingsStore';
-import { ignoreError } from '../state/ignoreError';
 import { createObservable, type Observable } from '../state/observable';
-import { createYieldingListener, type ProgressListener, yieldToEventLoop } from '../state/progress';
+import { ignoreError } from '../utilities/ignoreError';
+import {
+  createYieldingListener,
+  type ProgressListener,
+  yieldToEventLoop,
+} from '../utilities/progress';
 import { importBackup } from './importBackup';
 import type { ImportMode, ImportSummary } from './importPlan';
 import { type Backup, InvalidBackupError, readBackup, type RejectionCause } from './readBackup';

@@ -7,7 +7,7 @@ import { isBirthYearAllowed, patientSchema } from '../records/patient';
 import type { RecordSet } from '../records/recordSet';
 import { keepNewestById } from '../records/versioning';
 import { isVisitDateAllowed, visitNoteSchema } from '../records/visitNote';
-import { type ProgressListener, scaleProgress } from '../state/progress';
+import { type ProgressListener, scaleProgress } from '../utilities/progress';
 import { BACKUP_FORMAT, BACKUP_SCHEMA_VERSION, MAX_BACKUP_BYTES } from './backupFormat';
 
 export interface Backup extends RecordSet {
@@ -107,17 +107,17 @@ async function validateBackup(
   const exportDate = getLatestDate(header.exportedAt);
 
   // A limit holds when it holds for any of these dates, so a wrong clock never blocks a restore.
-  const holdsForAnyDate = (updatedAt: string, isAllowed: (date: CalendarDate) => boolean) =>
+  const isAllowedOnAnyDate = (updatedAt: string, isAllowed: (date: CalendarDate) => boolean) =>
     isAllowed(today) || isAllowed(exportDate) || isAllowed(getLatestDate(updatedAt));
 
   const datedPatientSchema = patientSchema.refine(
     ({ birthYear, updatedAt }) =>
-      holdsForAnyDate(updatedAt, (date) => isBirthYearAllowed(birthYear, date)),
+      isAllowedOnAnyDate(updatedAt, (date) => isBirthYearAllowed(birthYear, date)),
     { path: ['birthYear'], when: hasNoIssues },
   );
   const datedNoteSchema = visitNoteSchema.refine(
     ({ visitDate, updatedAt }) =>
-      holdsForAnyDate(updatedAt, (date) => isVisitDateAllowed(visitDate, date)),
+      isAllowedOnAnyDate(updatedAt, (date) => isVisitDateAllowed(visitDate, date)),
     { path: ['visitDate'], when: hasNoIssues },
   );
 

@@ -1,17 +1,18 @@
+import { toTimestamp } from '../dates/timestamp';
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useStrings } from '../i18n/I18nContext';
 import { useAppLock } from '../lock/AppLockContext';
 import { type RecordSet, type RecordSource, toRecordSource } from '../records/recordSet';
 import { useRecordStore } from '../records/RecordStoreContext';
-import { toTimestamp } from '../records/versioning';
 import { useSettingsStore } from '../settings-store/SettingsStoreContext';
-import { ignoreError } from '../state/ignoreError';
 import { useExclusiveTask } from '../state/useExclusiveTask';
 import { useIsMounted } from '../state/useIsMounted';
 import { showToast } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
 import { useProgressDialog } from '../ui/useProgressDialog';
+import { ignoreError } from '../utilities/ignoreError';
 import { getBackupFileName, MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from './backupFormat';
+import { recordExport } from './backupReminder';
 import { writeBackup } from './writeBackup';
 
 /** Returns the two exports. Each warns, writes the file, opens the share sheet and reports. */
@@ -19,7 +20,7 @@ export function useExport() {
   const { backup: strings, common } = useStrings();
   const { backupFiles, clock } = useDeviceServices();
   const recordStore = useRecordStore();
-  const { settings, preferences } = useSettingsStore();
+  const settingsStore = useSettingsStore();
   const appLock = useAppLock();
   const confirm = useConfirm();
   const runWithProgress = useProgressDialog();
@@ -61,11 +62,6 @@ export function useExport() {
     }
   }
 
-  async function recordExport(exportedDataVersion: string | null) {
-    await settings.update({ lastExportAt: toTimestamp(clock.now()) });
-    await preferences.update({ exportedDataVersion, isExportUnconfirmed: true });
-  }
-
   async function runExport(readRecords: typeof recordStore.readAll, isPartial: boolean) {
     const isConfirmed = await confirm({
       title: strings.warningTitle,
@@ -81,7 +77,8 @@ export function useExport() {
     if (!result) return;
 
     // After a failed write the export does not count as a backup, and the reminder stays.
-    if (!isPartial) await recordExport(result.dataVersion).catch(ignoreError);
+    if (!isPartial)
+      await recordExport(settingsStore, result.dataVersion, clock.now()).catch(ignoreError);
     showToast({
       title: isPartial ? strings.exportedPartial : strings.exported,
       detail: common.formatRecordCounts(result.summary.patientCount, result.summary.noteCount),

@@ -1,7 +1,7 @@
 import { createExportFile, EXPORTED_AT, readContent } from '../../test/backup/backupFiles';
 import { exportBytes } from '../../test/backup/exportBytes';
-import { createNote, createPatient } from '../../test/factories';
-import { createPatientDraft, openSeededStores, openTestStores } from '../../test/testStores';
+import { createNote, createPatient, createPatientDraft } from '../../test/factories';
+import { openSeededStores, openTestStores } from '../../test/testStores';
 import { toRecordSource } from '../records/recordSet';
 import { writeBackup } from './writeBackup';
 

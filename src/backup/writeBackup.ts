@@ -1,6 +1,6 @@
 import type { BackupFileWriter } from '../device/deviceServices';
 import type { RecordSource } from '../records/recordSet';
-import type { ProgressListener } from '../state/progress';
+import type { ProgressListener } from '../utilities/progress';
 import { BACKUP_FORMAT, BACKUP_SCHEMA_VERSION } from './backupFormat';
 
 const PATIENT_BATCH_SIZE = 250;
@@ -35,10 +35,10 @@ export async function writeBackup(
     let recordCount = 0;
     append(`,\n"${key}":[`);
     for (let batchIndex = 0; batchIndex < batchCount; batchIndex++) {
-      const lines = (await readBatch(batchIndex)).map(
-        (record) => `${recordCount++ === 0 ? '' : ','}\n${JSON.stringify(record)}`,
-      );
-      append(lines.join(''));
+      const lines = (await readBatch(batchIndex)).map((record) => `\n${JSON.stringify(record)}`);
+      const separator = recordCount > 0 && lines.length > 0 ? ',' : '';
+      append(separator + lines.join(','));
+      recordCount += lines.length;
       await onProgress?.(++writtenBatchCount / totalBatchCount);
     }
     append('\n]');

@@ -10,15 +10,20 @@ import {
   toUtcMidnight,
 } from './calendarDate';
 
-test.each([
+describe.each([
   ['a year end', '2026-12-25', 14, '2027-01-08'],
   ['a leap day', '2028-02-28', 2, '2028-03-01'],
   ['the start of daylight saving in Europe', '2027-03-27', 2, '2027-03-29'],
   ['the end of daylight saving in the United States', '2027-11-06', 2, '2027-11-08'],
   ['the end of daylight saving in New Zealand', '2027-04-05', -2, '2027-04-03'],
-])('days are added and counted across %s', (_name, startDate, dayCount, endDate) => {
-  expect(addDays(startDate, dayCount)).toBe(endDate);
-  expect(getDaysBetween(startDate, endDate)).toBe(dayCount);
+])('across %s', (_name, startDate, dayCount, endDate) => {
+  test('addDays reaches the end date', () => {
+    expect(addDays(startDate, dayCount)).toBe(endDate);
+  });
+
+  test('getDaysBetween counts whole days', () => {
+    expect(getDaysBetween(startDate, endDate)).toBe(dayCount);
+  });
 });
 
 test.each([

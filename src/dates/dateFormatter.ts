@@ -24,32 +24,38 @@ export interface DateFormatter {
 
 /** Formats in UTC, so a calendar date shows as the same day in every time zone. */
 export function createDateFormatter(locale: string, currentYear: number): DateFormatter {
+  // Hermes on iOS ignores the `calendar` option, and reads the calendar from the locale.
+  const gregorianLocale = locale.includes('-u-') ? locale : `${locale}-u-ca-gregory`;
   // Hermes builds a platform object for each `Intl.DateTimeFormat`, so they are reused.
   const formats = new Map<string, Intl.DateTimeFormat>();
 
-  function format(instant: number, options: Intl.DateTimeFormatOptions) {
+  function formatInstant(instant: number, options: Intl.DateTimeFormatOptions) {
     const key = JSON.stringify(options);
     const dateTimeFormat =
       formats.get(key) ??
-      new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' });
+      new Intl.DateTimeFormat(gregorianLocale, {
+        ...options,
+        calendar: 'gregory',
+        timeZone: 'UTC',
+      });
     formats.set(key, dateTimeFormat);
     return dateTimeFormat.format(instant);
   }
 
   return {
     formatDate: (date, style) =>
-      format(toUtcMidnight(date), {
+      formatInstant(toUtcMidnight(date), {
         ...DATE_STYLES[style],
         ...(getYear(date) !== currentYear && { year: 'numeric' }),
       }),
     formatDateTime: ({ date, hour, minute }) =>
-      format(toUtcMidnight(date) + (hour * 60 + minute) * 60_000, {
+      formatInstant(toUtcMidnight(date) + (hour * 60 + minute) * 60_000, {
         ...DATE_STYLES.weekday,
         year: 'numeric',
         hour: 'numeric',
         minute: '2-digit',
       }),
-    formatMonth: (date) => format(toUtcMidnight(date), { month: 'long', year: 'numeric' }),
-    formatWeekdayInitial: (date) => format(toUtcMidnight(date), { weekday: 'narrow' }),
+    formatMonth: (date) => formatInstant(toUtcMidnight(date), { month: 'long', year: 'numeric' }),
+    formatWeekdayInitial: (date) => formatInstant(toUtcMidnight(date), { weekday: 'narrow' }),
   };
 }

@@ -94,6 +94,8 @@ export interface DeviceServices {
   clock: Clock;
   /** Makes system views, such as the keyboard and the date picker, follow the app's appearance. */
   setAppearance(appearance: 'system' | 'light' | 'dark'): void;
+  /** Has the screen reader speak `message` after what it is speaking now. */
+  announce(message: string): void;
   /** Moves the screen reader's focus to `view`. */
   moveAccessibilityFocus(view: View): void;
   /** Returns the device's BCP 47 locale, such as `en-GB`. */

@@ -1,12 +1,13 @@
-import { createNote, createPatient, generateId } from '../../test/factories';
 import {
+  createNote,
   createNoteDraft,
   createNoteFields,
+  createPatient,
   createPatientDraft,
   createPatientFields,
-  openSeededStores,
-  restartStores,
-} from '../../test/testStores';
+  generateId,
+} from '../../test/factories';
+import { openSeededStores, restartStores } from '../../test/testStores';
 
 const patient = createPatient();
 const patientId = patient.id;
@@ -62,12 +63,11 @@ describe('writing', () => {
   });
 
   test('text typed during a write is stored by the next one', async () => {
-    stores.storage.shouldFail = ({ key }) => {
+    stores.storage.onOperation = ({ key }) => {
       if (key === 'manifest') draftStore.putDraft({ ...draft, values: { text: 'More text' } });
-      return false;
     };
     await storeDraft(draft);
-    stores.storage.shouldFail = () => false;
+    stores.storage.onOperation = () => {};
 
     await draftStore.flush();
 

@@ -1,8 +1,8 @@
-import { haveSameItems } from '../records/haveSameItems';
 import type { DraftRemover } from '../records/recordStore';
 import { createObservable, type Observable } from '../state/observable';
 import type { Database } from '../storage/database';
 import type { Transaction } from '../storage/transaction';
+import { haveSameItems } from '../utilities/haveSameItems';
 import { type Draft, draftSchema } from './draft';
 
 const DRAFTS_TABLE = 'drafts';

@@ -56,7 +56,7 @@ export function FollowUpField(props: FollowUpFieldProps) {
             ])}
             accessory={
               <IconButton
-                isBare
+                isBorderless
                 icon={X}
                 color="primary"
                 label={strings.clearDate}

@@ -6,7 +6,7 @@ import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useToday } from '../device/TodayContext';
 import { describePatient, joinParts } from '../i18n/formatting';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
-import { getMissableDate } from '../records/followUp';
+import { getReachedFollowUpDate } from '../records/followUp';
 import type { Patient } from '../records/patient';
 import type { FollowUpFields } from '../records/recordStore';
 import { useRecordStore } from '../records/RecordStoreContext';
@@ -31,13 +31,16 @@ export function FollowUpSheet({ patient, onClose }: { patient: Patient; onClose:
   const [isMissed, setIsMissed] = useState(false);
   const [shouldReopen, setShouldReopen] = useState(false);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const missableDate = getMissableDate(patient, today);
+  const reachedDate = getReachedFollowUpDate(patient, today);
 
   function writeFollowUp(followUp: FollowUpFields) {
-    if (!isMissed || !missableDate) return recordStore.setFollowUp(patient.id, followUp);
+    // Keeping the same date rebooks nothing, so no visit was missed.
+    const isRebooked = followUp.nextFollowUp !== reachedDate;
+    if (!isMissed || !reachedDate || !isRebooked)
+      return recordStore.setFollowUp(patient.id, followUp);
 
     const text = strings.note.missedVisitText;
-    const note = { id: missedNoteId, patientId: patient.id, visitDate: missableDate, text };
+    const note = { id: missedNoteId, patientId: patient.id, visitDate: reachedDate, text };
     return recordStore.rebookMissedVisit(note, followUp);
   }
 
@@ -75,9 +78,9 @@ export function FollowUpSheet({ patient, onClose }: { patient: Patient; onClose:
       />
       {patient.nextFollowUp && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-          {missableDate && (
+          {reachedDate && (
             <Checkbox
-              label={strings.followUp.recordMissed(formatDate(missableDate, 'weekday'))}
+              label={strings.followUp.recordMissed(formatDate(reachedDate, 'weekday'))}
               isChecked={isMissed}
               onChange={setIsMissed}
             />

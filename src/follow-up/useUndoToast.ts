@@ -1,9 +1,10 @@
-import { joinParts } from '../i18n/formatting';
+import { isolateDirection, joinParts } from '../i18n/formatting';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import { getDueCount } from '../records/followUp';
 import { useRecordStore } from '../records/RecordStoreContext';
 import type { FollowUpChange } from '../records/undo';
-import { showToast, useTrySave } from '../ui/toast';
+import { showToast } from '../ui/toast';
+import { useTrySave } from '../ui/useTrySave';
 
 /** Returns a function that reports saved follow-up changes in a toast with Undo. */
 export function useUndoToast() {
@@ -27,7 +28,10 @@ export function useUndoToast() {
     );
     return {
       title: strings.dateSet(formatDate(after.nextFollowUp, 'weekday')),
-      detail: joinParts([after.name, dueCount > 0 && strings.othersDue(dueCount)]),
+      detail: joinParts([
+        isolateDirection(after.name),
+        dueCount > 0 && strings.othersDue(dueCount),
+      ]),
     };
   }
 

@@ -92,6 +92,7 @@ export const en = {
     search: 'Search patients',
     searchPlaceholder: 'Name, file number or diagnosis',
     clearSearch: 'Clear search',
+    filter: 'Filter',
     filters: {
       all: 'All',
       active: 'Active',
@@ -159,11 +160,11 @@ export const en = {
     visitDateTooLate: 'The visit date cannot be later than tomorrow.',
     todayDate: (date: string) => `Today, ${date}`,
     setFollowUpTo: 'Set next follow-up to',
-    notRebooked: (date: string) => `Not rebooked: the follow-up is still ${date}.`,
+    notRebooked: (date: string) => `Not rebooked: ${date} is still the follow-up date.`,
     context: 'Plan and last note',
     lastNote: (date: string) => `Last note, ${date}`,
     missed: 'Missed',
-    missedVisitText: MISSED_VISIT_PREFIXES.en as string,
+    missedVisitText: MISSED_VISIT_PREFIXES.en,
     deleteNote: 'Delete note',
     deleteTitle: 'Delete this note?',
     deleteText: (date: string) => `The note of ${date} will be removed. This cannot be undone.`,
@@ -185,7 +186,7 @@ export const en = {
     othersDue: (count: number) =>
       count === 0 ? 'No others due that day' : `${pluralize(count, 'other')} due that day`,
     replaces: (date: string) => `replaces ${date}`,
-    removes: (date: string) => `Saving clears the date of ${date}.`,
+    clearDateWarning: (date: string) => `The follow-up of ${date} is cleared when you save.`,
     recordMissed: (date: string) => `Record ${date} as missed`,
     dateIgnored: 'Treatment is completed, so this date will be ignored unless you reopen.',
     reopenPatient: 'Reopen this patient',
@@ -207,7 +208,7 @@ export const en = {
     nobodyDue: 'Nobody is due on this day.',
     moveDay: 'Move this day',
     chooseTarget: (count: number, date: string) =>
-      `Tap the new day for the ${pluralize(count, 'patient')} due ${date}.`,
+      `Tap the new day for the ${pluralize(count, 'patient')} due ${date}`,
     moveTitle: (count: number) => `Move ${pluralize(count, 'patient')}?`,
     moveText: (sourceDate: string, targetDate: string) => `From ${sourceDate} to ${targetDate}.`,
     targetInPast: 'That day has passed, so they will be overdue.',
@@ -323,8 +324,8 @@ export const en = {
     duplicates: (count: number) =>
       `${pluralize(count, 'record is', 'records are')} repeated in the file. The newer version is used.`,
     noChanges: 'Changes nothing',
-    seeWho: 'See who changes',
-    whoChanges: 'Who changes',
+    showAffectedPatients: 'See who changes',
+    affectedPatientsTitle: 'Who changes',
     changeTypes: {
       added: 'Added',
       updated: 'Updated',
@@ -382,7 +383,7 @@ export const en = {
     exportReadable: 'Export readable records',
     partialNote: 'An export of these records is partial, and does not count as a backup.',
     keep: 'Keep readable records',
-    startOver: 'Continue without records',
+    continueWithoutRecords: 'Continue without records',
     keepTitle: 'Keep only what can be read?',
     keepText: (records: string) =>
       `Revisit will continue with ${records}. Anything unreadable will be removed for good, so close and reopen the app first if you have not.`,

@@ -7,6 +7,11 @@ export function joinParts(parts: readonly (string | null | false | undefined)[])
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Joins the parts that have text into one sentence for a screen reader. */
+export function joinSpokenParts(parts: Parameters<typeof joinParts>[0]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
 export interface Duration {
   count: number;
   unit: 'day' | 'week' | 'month' | 'year';
@@ -23,7 +28,7 @@ export function toDuration(dayCount: number): Duration {
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
 
 /** Keeps a Hebrew or Arabic name from reversing the order of the text around it. */
-function isolateDirection(text: string): string {
+export function isolateDirection(text: string): string {
   return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
 }
 

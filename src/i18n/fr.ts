@@ -57,7 +57,8 @@ export const fr: Strings = {
     personalToolTitle: 'Un outil personnel',
     personalToolText: 'Revisit n’est ni un dossier médical ni une source d’avis médical.',
     privacyTitle: 'Tout reste sur ce téléphone',
-    privacyText: 'Ni compte ni réseau. Exportez une sauvegarde en cas de perte du téléphone.',
+    privacyText:
+      'Ni compte ni réseau. Exportez une sauvegarde pour ne rien perdre avec le téléphone.',
     responsibilityTitle: 'Votre responsabilité',
     responsibilityText:
       'Respectez les règles locales de confidentialité, de traçabilité et de protection des données.',
@@ -80,9 +81,9 @@ export const fr: Strings = {
     sexes: { F: 'Femme', M: 'Homme', Other: 'Autre' },
     shortSexes: { F: 'F', M: 'H', Other: 'Autre' },
     badges: { completed: 'Terminé', overdue: 'En retard', upcoming: 'Bientôt', active: 'En cours' },
-    age: (age) => `âge ${age}`,
-    lastVisit: (date) => `Visite du ${date}`,
-    noVisits: 'Aucune visite',
+    age: (age) => `âge : ${age}`,
+    lastVisit: (date) => `Consult. ${date}`,
+    noVisits: 'Aucune consult.',
     timeAgo: (duration) => `il y a ${formatShortDuration(duration)}`,
     missingTitle: 'Cette fiche n’existe plus',
     missingText: 'Elle a été supprimée, ou remplacée lors d’un import.',
@@ -95,6 +96,7 @@ export const fr: Strings = {
     search: 'Rechercher un patient',
     searchPlaceholder: 'Nom, dossier ou diagnostic',
     clearSearch: 'Effacer la recherche',
+    filter: 'Filtre',
     filters: {
       all: 'Tous',
       active: 'En cours',
@@ -103,7 +105,7 @@ export const fr: Strings = {
       completed: 'Terminés',
     },
     beforeToday: 'Avant aujourd’hui',
-    emptyTitle: 'Aucun patient — ajoutez votre premier suivi',
+    emptyTitle: 'Aucun patient — ajoutez le premier',
     emptyText: 'Revisit vous montrera qui revoir et qui est en retard.',
     restoreBackup: 'Restaurer une sauvegarde',
     noMatchesTitle: 'Aucun patient correspondant',
@@ -158,7 +160,7 @@ export const fr: Strings = {
     fields: { visitDate: 'Date de la consultation', text: 'Note' },
     textPlaceholder: 'Vos constatations et vos décisions',
     textRequired: 'Rédigez la note avant d’enregistrer.',
-    visitDateTooLate: 'La date de la consultation ne peut pas dépasser demain.',
+    visitDateTooLate: 'La date de la consultation ne peut pas être postérieure à demain.',
     todayDate: (date) => `Aujourd’hui, ${date}`,
     setFollowUpTo: 'Fixer le prochain rendez-vous',
     notRebooked: (date) => `Le rendez-vous reste fixé au ${date}, sans nouvelle date.`,
@@ -173,9 +175,9 @@ export const fr: Strings = {
   },
 
   followUp: {
-    setNext: 'Fixer la date',
+    setNext: 'Fixer le RDV',
     noDate: 'Aucun rendez-vous',
-    seenWithoutRebooking: (date) => `Visite du ${date}, sans nouvelle date`,
+    seenWithoutRebooking: (date) => `Consult. ${date}, sans nouveau RDV`,
     currentDate: (date) => `prévu le ${date}`,
     formatInterval: formatDuration,
     formatShortInterval: formatShortDuration,
@@ -188,9 +190,9 @@ export const fr: Strings = {
       count === 0
         ? 'Aucun autre rendez-vous ce jour-là'
         : `${pluralize(count, 'autre')} rendez-vous ce jour-là`,
-    replaces: (date) => `remplace le ${date}`,
-    removes: (date) => `Le rendez-vous du ${date} sera effacé à l’enregistrement.`,
-    recordMissed: (date) => `Noter le ${date} comme non honoré`,
+    replaces: (date) => `au lieu du ${date}`,
+    clearDateWarning: (date) => `Le rendez-vous du ${date} sera effacé à l’enregistrement.`,
+    recordMissed: (date) => `Noter le RDV du ${date} comme non honoré`,
     dateIgnored: 'Le suivi est terminé : cette date sera ignorée si vous ne le reprenez pas.',
     reopenPatient: 'Reprendre le suivi',
     dateSet: (date) => `Rendez-vous fixé au ${date}`,
@@ -200,7 +202,7 @@ export const fr: Strings = {
     undo: 'Annuler',
     undone: 'Modification annulée',
     notUndone: (count) =>
-      `${pluralize(count, 'fiche modifiée depuis garde', 'fiches modifiées depuis gardent')} la version récente.`,
+      `${pluralize(count, 'fiche a été modifiée entre-temps et reste telle quelle', 'fiches ont été modifiées entre-temps et restent telles quelles')}.`,
     nothingUndone: 'Rien à annuler',
   },
 
@@ -209,11 +211,12 @@ export const fr: Strings = {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
     nobodyDue: 'Aucun rendez-vous ce jour-là.',
-    moveDay: 'Déplacer ce jour',
+    moveDay: 'Déplacer la journée',
     chooseTarget: (count, date) =>
       `Touchez le nouveau jour pour ${pluralize(count, 'patient prévu', 'patients prévus')} le ${date}`,
     moveTitle: (count) => `Déplacer ${pluralize(count, 'patient')} ?`,
-    moveText: (sourceDate, targetDate) => `Du ${sourceDate} au ${targetDate}.`,
+    moveText: (sourceDate, targetDate) =>
+      `Les rendez-vous du ${sourceDate} passent au ${targetDate}.`,
     targetInPast: 'Ce jour est passé : le suivi sera en retard.',
     move: 'Déplacer',
     moved: (count, date) =>
@@ -243,7 +246,7 @@ export const fr: Strings = {
     changePrompt: 'Confirmez votre identité',
     noCredentialTitle: 'Ce téléphone n’a pas de verrouillage',
     noCredentialText:
-      'Le verrouillage de l’app demande un code, un visage ou une empreinte. Ajoutez-en un dans les réglages du téléphone, puis activez-le dans Revisit.',
+      'Le verrouillage de l’app nécessite un code, la reconnaissance faciale ou une empreinte. Configurez l’un d’eux dans les réglages du téléphone, puis activez le verrouillage dans Revisit.',
     switchedOff: 'Le verrouillage a été désactivé',
     notChanged: 'Le verrouillage n’a pas changé',
     notConfirmed: 'Le téléphone n’a pas pu confirmer votre identité.',
@@ -266,13 +269,13 @@ export const fr: Strings = {
     languages: { system: 'Système', en: 'English', fr: 'Français' },
     about: 'À propos',
     disclaimer:
-      'Revisit est un outil d’organisation personnel. Il ne remplace ni le dossier médical, ni un avis médical, un diagnostic ou une décision thérapeutique. Vos données restent sur ce téléphone et nous n’en collectons aucune. Il vous appartient de respecter les règles locales de confidentialité, de traçabilité et de protection des données.',
+      'Revisit est un outil d’organisation personnel. Il ne remplace ni le dossier médical, ni un avis médical, ni un diagnostic, ni une décision thérapeutique. Vos données restent sur ce téléphone et nous n’en collectons aucune. Il vous appartient de respecter les règles locales de confidentialité, de traçabilité et de protection des données.',
   },
 
   backup: {
     title: 'Sauvegarde',
     intro:
-      'Vos patients n’existent que sur ce téléphone. Gardez une sauvegarde ailleurs en cas de perte.',
+      'Vos patients n’existent que sur ce téléphone. Gardez une sauvegarde ailleurs, au cas où vous le perdriez.',
     patientsUnit: (count) => (count < 2 ? 'patient' : 'patients'),
     notesUnit: (count) => (count < 2 ? 'note' : 'notes'),
     neverExported: 'Aucun export pour l’instant',
@@ -293,7 +296,7 @@ export const fr: Strings = {
     exported: 'Fichier de sauvegarde créé',
     exportedPartial: 'Fichier de sauvegarde partiel créé',
     exportFailed: 'Impossible de créer la sauvegarde',
-    tooLargeTitle: 'Cette sauvegarde est trop grande pour être importée',
+    tooLargeTitle: 'Cette sauvegarde est trop volumineuse pour être importée',
     tooLargeText: (megabytes) =>
       `Le fichier est complet, mais Revisit importe jusqu’à ${megabytes} Mo. Conservez-le, et gardez vos données sur ce téléphone.`,
     savedQuestion: 'Le fichier est-il en lieu sûr ?',
@@ -317,7 +320,8 @@ export const fr: Strings = {
     modeTexts: {
       merge:
         'Garde le contenu de ce téléphone. Pour un élément présent des deux côtés, le plus récent l’emporte. Ce qui a été supprimé depuis l’export revient.',
-      replace: 'Ce téléphone contiendra exactement le fichier. Les brouillons seront supprimés.',
+      replace:
+        'Ce téléphone contiendra exactement le contenu du fichier. Les brouillons seront supprimés.',
     },
     changes: {
       added: (records) => `Ajoute ${records}`,
@@ -329,14 +333,14 @@ export const fr: Strings = {
     duplicates: (count) =>
       `${pluralize(count, 'élément est répété', 'éléments sont répétés')} dans le fichier. La version la plus récente est retenue.`,
     noChanges: 'Ne change rien',
-    seeWho: 'Voir les patients concernés',
-    whoChanges: 'Patients concernés',
+    showAffectedPatients: 'Voir les patients concernés',
+    affectedPatientsTitle: 'Patients concernés',
     changeTypes: {
       added: 'Ajout',
       updated: 'Mise à jour',
       removed: 'Suppression',
       notesChanged: 'Notes modifiées',
-      skipped: 'Ignoré',
+      skipped: 'Sans changement',
     },
     exportFirst: 'Exporter d’abord mes données',
     chooseFirst: 'Choisissez un mode',
@@ -349,7 +353,7 @@ export const fr: Strings = {
     results: {
       added: (records) => `Ajout : ${records}`,
       updated: (records) => `Mise à jour : ${records}`,
-      skipped: (records) => `Hors import : ${records}`,
+      skipped: (records) => `Éléments ignorés : ${records}`,
     },
     nothingAdded: 'Le fichier ne contenait rien de nouveau.',
     unfinished: 'Import de sauvegarde inachevé',
@@ -391,7 +395,7 @@ export const fr: Strings = {
     exportReadable: 'Exporter les données lisibles',
     partialNote: 'Un export de ces données est partiel et ne compte pas comme une sauvegarde.',
     keep: 'Garder les données lisibles',
-    startOver: 'Continuer sans données',
+    continueWithoutRecords: 'Continuer sans données',
     keepTitle: 'Ne garder que ce qui est lisible ?',
     keepText: (records) =>
       `Revisit continuera avec ${records}. Ce qui est illisible sera supprimé définitivement : fermez et rouvrez d’abord l’app si ce n’est pas fait.`,

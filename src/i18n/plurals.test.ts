@@ -53,8 +53,8 @@ test.each([
   [fr.schedule.moved(2, '5 mai'), '2 patients déplacés au'],
   [fr.import.duplicates(1), '1 élément est répété dans'],
   [fr.import.duplicates(2), '2 éléments sont répétés dans'],
-  [fr.followUp.notUndone(1), '1 fiche modifiée depuis garde la'],
-  [fr.followUp.notUndone(2), '2 fiches modifiées depuis gardent la'],
+  [fr.followUp.notUndone(1), '1 fiche a été modifiée entre-temps et reste telle quelle'],
+  [fr.followUp.notUndone(2), '2 fiches ont été modifiées entre-temps et restent telles quelles'],
 ])('verbs and adjectives agree with the count in "%s"', (text, expected) => {
   expect(text).toContain(expected);
 });

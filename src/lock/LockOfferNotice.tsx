@@ -7,7 +7,7 @@ import {
   useSettingsStore,
 } from '../settings-store/SettingsStoreContext';
 import { Notice } from '../ui/Notice';
-import { useTrySave } from '../ui/toast';
+import { useTrySave } from '../ui/useTrySave';
 import { useSetLockEnabled } from './useSetLockEnabled';
 
 export function useCanOfferLock(): boolean {

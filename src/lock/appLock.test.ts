@@ -1,6 +1,6 @@
 import { createFakeDeviceServices } from '../../test/fakes/fakeDeviceServices';
 import { openTestStores } from '../../test/testStores';
-import { yieldToEventLoop } from '../state/progress';
+import { yieldToEventLoop } from '../utilities/progress';
 import { createAppLock } from './appLock';
 
 let device;
@@ -94,7 +94,7 @@ describe('while locked', () => {
     let succeed;
 
     beforeEach(async () => {
-      const closePrompt = device.authenticator.holdPrompt();
+      const closePrompt = device.authenticator.deferPrompt();
       const pendingUnlock = unlock();
       succeed = () => {
         closePrompt('success');

@@ -4,8 +4,8 @@ import type {
   DeviceServices,
 } from '../device/deviceServices';
 import type { SettingsStore } from '../settings-store/settingsStore';
-import { ignoreError } from '../state/ignoreError';
 import { createObservable, type Observable } from '../state/observable';
+import { ignoreError } from '../utilities/ignoreError';
 import { type ClockReading, hasLockTimeoutElapsed, readClock } from './lockTimeout';
 
 export type LockCheckResult = AuthenticationResult | 'noCredential';

@@ -1,7 +1,8 @@
 import { useStrings } from '../i18n/I18nContext';
 import { useExclusiveTask } from '../state/useExclusiveTask';
-import { showToast, useTrySave } from '../ui/toast';
+import { showToast } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
+import { useTrySave } from '../ui/useTrySave';
 import { useAppLock } from './AppLockContext';
 
 /** Returns a function that turns the app lock on or off, and says why when it cannot. */

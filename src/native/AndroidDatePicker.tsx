@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { DatePickerProps } from '../device/deviceServices';
+import { ignoreError } from '../utilities/ignoreError';
 import { clampDate, fromPickerDate, toPickerDate } from './pickerDates';
 
 /** Shows Android's date dialog while mounted. The dialog has no title. */
@@ -47,7 +48,7 @@ export function AndroidDatePicker({
       if (isOpen) {
         isOpen = false;
         // Rejects when the activity is stopped or destroyed.
-        DateTimePickerAndroid.dismiss('date').catch(() => undefined);
+        DateTimePickerAndroid.dismiss('date').catch(ignoreError);
       }
     };
   }, []);

@@ -7,6 +7,7 @@ import {
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
+import { ignoreError } from '../utilities/ignoreError';
 import { appLifecycle } from './appLifecycle';
 
 const MAX_BLUR_INTENSITY = 1;
@@ -21,7 +22,7 @@ export function ScreenProtection() {
     () =>
       appLifecycle.subscribe((state) => {
         if (state === 'active') {
-          preventScreenCaptureAsync().catch(() => undefined);
+          preventScreenCaptureAsync().catch(ignoreError);
         }
       }),
     [],

@@ -7,7 +7,7 @@ import type { BackupFileWriter } from '../device/deviceServices';
 import { runCleanup } from './runCleanup';
 
 // An Android recipient can read the file after the share sheet has closed.
-const ANDROID_RETENTION_MILLISECONDS = 60 * 60 * 1000;
+const ANDROID_RETENTION_MS = 60 * 60 * 1000;
 
 function getExportsDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
@@ -77,7 +77,7 @@ export function deleteExpiredExports(): void {
       runCleanup(() => {
         // The age is negative after the clock was set back.
         const age = Date.now() - (directory.info().modificationTime ?? 0);
-        if (Math.abs(age) >= ANDROID_RETENTION_MILLISECONDS) {
+        if (Math.abs(age) >= ANDROID_RETENTION_MS) {
           directory.delete();
         }
       });

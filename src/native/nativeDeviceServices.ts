@@ -23,6 +23,9 @@ export const nativeDeviceServices: DeviceServices = {
   clock: systemClock,
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+  // Unqueued, VoiceOver cuts the message off at the focus change that follows it.
+  announce: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
   // A formatter that is given no locale resolves to the device's.
   getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,

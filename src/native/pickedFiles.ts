@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import type { PickedFile } from '../device/deviceServices';
+import { yieldToEventLoop } from '../utilities/progress';
 import { runCleanup } from './runCleanup';
 
 // File.bytes() holds the whole file twice on Android's Java heap, which a large backup can exceed.
@@ -31,7 +32,7 @@ async function readInBatches(file: File, byteCount: number): Promise<Uint8Array>
       bytes.set(batch, offset);
       offset += batch.length;
       // Each read is synchronous, so yield to rendering and input.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
     }
     return bytes;
   } finally {

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { useNewRecordId } from '../drafts/useNewRecordId';
+import { useNewRecordId } from '../editor/useNewRecordId';
 import { usePatientEntry } from '../records/RecordStoreContext';
 import { MissingRecordScreen } from '../ui/MissingRecordScreen';
 import { NoteEditor } from './NoteEditor';

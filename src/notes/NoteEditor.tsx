@@ -1,7 +1,7 @@
 import { useToday } from '../device/TodayContext';
-import { EditorScreen } from '../drafts/EditorScreen';
-import { useEditorForm } from '../drafts/useEditorForm';
-import { useFieldScroll } from '../drafts/useFieldScroll';
+import { EditorScreen } from '../editor/EditorScreen';
+import { useEditorForm } from '../editor/useEditorForm';
+import { useFieldScroll } from '../editor/useFieldScroll';
 import { useUndoToast } from '../follow-up/useUndoToast';
 import { describePatient } from '../i18n/formatting';
 import { useStrings } from '../i18n/I18nContext';

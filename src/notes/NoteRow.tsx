@@ -8,6 +8,7 @@ import { Badge } from '../ui/Badge';
 import { CardRow, type CardRowPosition } from '../ui/Card';
 import { routes } from '../ui/routes';
 import { Text } from '../ui/Text';
+import { joinSpokenParts } from '../i18n/formatting';
 
 /** About what the four visible lines hold. A screen reader reads this much of the note. */
 const SPOKEN_TEXT_LENGTH = 200;
@@ -24,9 +25,7 @@ export const NoteRow = memo(function NoteRow({
   return (
     <CardRow
       {...position}
-      accessibilityLabel={[dateText, isMissed && strings.missed, spokenText]
-        .filter(Boolean)
-        .join(', ')}
+      accessibilityLabel={joinSpokenParts([dateText, isMissed && strings.missed, spokenText])}
       onPress={() => router.navigate(routes.note(note.patientId, note.id))}
     >
       <View className="min-h-[22px] flex-row items-center justify-between gap-3">

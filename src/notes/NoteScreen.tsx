@@ -15,8 +15,9 @@ import { Card } from '../ui/Card';
 import { routes } from '../ui/routes';
 import { Screen, ScreenBody, ScreenHeader, ScreenTitle } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { showToast, useTrySave } from '../ui/toast';
+import { showToast } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
+import { useTrySave } from '../ui/useTrySave';
 import { NoteLoader } from './NoteLoader';
 
 export function NoteScreen() {

@@ -11,7 +11,7 @@ import { CardGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Screen, ScreenBody, ScreenFooter, ScreenTitle } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { useTrySave } from '../ui/toast';
+import { useTrySave } from '../ui/useTrySave';
 
 export function FirstRunScreen() {
   const strings = useStrings().onboarding;

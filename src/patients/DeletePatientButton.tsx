@@ -6,8 +6,9 @@ import type { PatientEntry } from '../records/patientEntry';
 import { useRecordStore } from '../records/RecordStoreContext';
 import { useExclusiveTask } from '../state/useExclusiveTask';
 import { Button } from '../ui/Button';
-import { showToast, useTrySave } from '../ui/toast';
+import { showToast } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
+import { useTrySave } from '../ui/useTrySave';
 
 export function DeletePatientButton({
   entry,

@@ -1,9 +1,9 @@
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { useStrings } from '../i18n/I18nContext';
-import type { FilteredEntries, PatientFilter } from '../records/search';
-import { getKeys } from '../state/getKeys';
+import type { FilteredEntries, PatientFilter } from '../records/filters';
 import { Text } from '../ui/Text';
+import { getKeys } from '../utilities/getKeys';
 
 interface FilterChipsProps {
   matches: FilteredEntries;
@@ -23,7 +23,7 @@ export function FilterChips({ matches, filter, onSelect }: FilterChipsProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow px-5"
       >
-        <View role="tablist" className="grow flex-row gap-1.5">
+        <View role="radiogroup" aria-label={list.filter} className="grow flex-row gap-1.5">
           {getKeys(list.filters).map((chip) => {
             const count = matches[chip].length;
             const isSelected = chip === selectedChip;
@@ -32,8 +32,8 @@ export function FilterChips({ matches, filter, onSelect }: FilterChipsProps) {
             return (
               <Pressable
                 key={chip}
-                role="tab"
-                aria-selected={isSelected}
+                role="radio"
+                aria-checked={isSelected}
                 aria-label={`${list.filters[chip]}, ${common.formatCount(count)}`}
                 onPress={() => onSelect(chip)}
                 className={`min-h-[54px] min-w-11 grow items-center justify-center rounded-tile border px-1.5 py-1.5 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-surface'}`}

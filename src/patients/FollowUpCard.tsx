@@ -20,7 +20,7 @@ import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/Field';
 import { usePresentOverlay } from '../ui/OverlayContext';
 import { Text } from '../ui/Text';
-import { useTrySave } from '../ui/toast';
+import { useTrySave } from '../ui/useTrySave';
 
 /** The next follow-up of a patient's screen, with its two quick actions. */
 export function FollowUpCard({ entry: { patient, lastVisitDate } }: { entry: PatientEntry }) {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { describePatient } from '../i18n/formatting';
+import { describePatient, isolateDirection } from '../i18n/formatting';
 import { useStrings } from '../i18n/I18nContext';
+import { findSameFileNumber, findSameName } from '../records/duplicates';
 import { PATIENT_TEXT_LIMITS } from '../records/patient';
 import { usePatientIndex } from '../records/RecordStoreContext';
-import { findSameFileNumber, findSameName } from '../records/search';
 import { useDebouncedValue } from '../state/useDebouncedValue';
 import type { FieldProps } from '../ui/Field';
 import { TextField } from '../ui/TextField';
@@ -70,7 +70,7 @@ export function FileNumberField(props: IdentityFieldProps) {
       name="fileNumber"
       label={strings.patient.fields.fileNumber}
       characterLimit={PATIENT_TEXT_LIMITS.fileNumber}
-      warning={duplicate && strings.patientForm.sameFileNumber(duplicate.name)}
+      warning={duplicate && strings.patientForm.sameFileNumber(isolateDirection(duplicate.name))}
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="next"

@@ -11,7 +11,7 @@ import { DraftNotice } from '../drafts/DraftNotice';
 import { useDraftStore } from '../drafts/DraftStoreContext';
 import { useStrings } from '../i18n/I18nContext';
 import { LockOfferNotice, useCanOfferLock } from '../lock/LockOfferNotice';
-import { getFilteredOutMatches } from '../records/search';
+import { getFilteredOutMatches } from '../records/filters';
 import { useObservable } from '../state/useObservable';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -40,7 +40,7 @@ export function ListNotice({ query }: { query: PatientQuery }) {
   if (filter === 'noDate') {
     const closeButton = (
       <IconButton
-        isBare
+        isBorderless
         icon={X}
         color="warning"
         label={strings.showAllActive}

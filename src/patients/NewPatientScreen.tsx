@@ -1,6 +1,6 @@
 import { useRoute } from 'expo-router';
 
-import { useNewRecordId } from '../drafts/useNewRecordId';
+import { useNewRecordId } from '../editor/useNewRecordId';
 import { PatientEditor } from './PatientEditor';
 import { getNewPatientFormValues } from './patientForm';
 

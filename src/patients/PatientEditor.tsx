@@ -1,9 +1,9 @@
 import { Controller } from 'react-hook-form';
 
 import { useToday } from '../device/TodayContext';
-import { EditorScreen } from '../drafts/EditorScreen';
-import { useEditorForm } from '../drafts/useEditorForm';
-import { useFieldScroll } from '../drafts/useFieldScroll';
+import { EditorScreen } from '../editor/EditorScreen';
+import { useEditorForm } from '../editor/useEditorForm';
+import { useFieldScroll } from '../editor/useFieldScroll';
 import { useUndoToast } from '../follow-up/useUndoToast';
 import { describePatient } from '../i18n/formatting';
 import { useStrings } from '../i18n/I18nContext';

@@ -4,9 +4,9 @@ import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { useToday } from '../device/TodayContext';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import type { PatientEntry } from '../records/patientEntry';
-import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
-import { useListProps } from '../ui/useListProps';
 import { SectionHeading } from '../ui/SectionHeading';
+import { BOTTOM_ACTION_CLEARANCE } from '../ui/tokens';
+import { useListProps } from '../ui/useListProps';
 import { countGroupRows, type DateGroup, getDateGroup } from './dateGroups';
 import { PatientRow } from './PatientRow';
 
@@ -22,7 +22,7 @@ export function PatientList({ entries, header, emptyState, ref }: PatientListPro
   const strings = useStrings();
   const { formatDate } = useDateFormatter();
   const today = useToday();
-  const listProps = useListProps(FLOATING_BUTTON_CLEARANCE);
+  const listProps = useListProps(BOTTOM_ACTION_CLEARANCE);
 
   function getGroupTitle(group: DateGroup) {
     if (group === 'beforeToday') return strings.list.beforeToday;

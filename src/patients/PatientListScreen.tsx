@@ -13,6 +13,7 @@ import { usePatientIndex } from '../records/RecordStoreContext';
 import { useObservable } from '../state/useObservable';
 import { FloatingButton } from '../ui/FloatingButton';
 import { IconButton } from '../ui/IconButton';
+import { KeyboardSpacer } from '../ui/KeyboardSpacer';
 import { routes } from '../ui/routes';
 import { Screen, ScreenTitle } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -88,6 +89,7 @@ function SearchableList() {
         }
         emptyState={<ListEmptyState query={query} />}
       />
+      <KeyboardSpacer />
     </>
   );
 }

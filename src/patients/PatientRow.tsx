@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { getDaysBetween } from '../dates/calendarDate';
 import { useToday } from '../device/TodayContext';
 import { DATE_COLORS, getBadgeLabel, StatusBadge } from '../follow-up/StatusBadge';
-import { joinParts, toDuration } from '../i18n/formatting';
+import { joinParts, joinSpokenParts, toDuration } from '../i18n/formatting';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import { getFollowUpStatus, getFollowUpWarnings } from '../records/followUp';
 import type { PatientEntry } from '../records/patientEntry';
@@ -93,7 +93,7 @@ function useRowContent({ patient, lastVisitDate }: PatientEntry) {
     ? describeVisit(formatDate(lastVisitDate, 'short'))
     : strings.patient.noVisits;
 
-  const accessibilityLabel = [
+  const accessibilityLabel = joinSpokenParts([
     patient.name,
     patient.fileNumber,
     getBadgeLabel(status, strings),
@@ -104,9 +104,7 @@ function useRowContent({ patient, lastVisitDate }: PatientEntry) {
       ? `${strings.patient.fields.nextFollowUp} ${formatDate(nextFollowUp, 'long')}`
       : dateText,
     visitText,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return { status, detailText, dateText, visitText, isVisitWarning, accessibilityLabel };
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStrings } from '../i18n/I18nContext';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import { BareInput } from '../ui/Input';
+import { BorderlessInput } from '../ui/Input';
 import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 
 export function SearchField({
@@ -23,7 +23,7 @@ export function SearchField({
       className={`mx-5 flex-row items-center gap-2.5 rounded-full border border-border bg-surface pl-4 ${value === '' ? 'pr-4' : 'pr-0.5'}`}
     >
       <Icon icon={Search} color="textSecondary" />
-      <BareInput
+      <BorderlessInput
         role="searchbox"
         aria-label={strings.search}
         placeholder={isNarrow ? strings.search : strings.searchPlaceholder}
@@ -33,12 +33,12 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.6}
         className="min-h-[46px] min-w-0 flex-1 p-0"
       />
       {value !== '' && (
         <IconButton
-          isBare
+          isBorderless
           icon={X}
           color="textSecondary"
           label={strings.clearSearch}

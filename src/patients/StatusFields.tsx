@@ -48,7 +48,7 @@ export function StatusFields({ control, patientId, savedDate }: StatusFieldsProp
         onChange={date.onChange}
         warning={
           savedDate && !date.value
-            ? strings.followUp.removes(formatDate(savedDate, 'weekday'))
+            ? strings.followUp.clearDateWarning(formatDate(savedDate, 'weekday'))
             : undefined
         }
       />

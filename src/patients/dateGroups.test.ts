@@ -1,4 +1,4 @@
-import { createEntries } from '../../test/testStores';
+import { createEntries } from '../../test/factories';
 import { countGroupRows, getDateGroup } from './dateGroups';
 
 const TODAY = '2027-01-12';

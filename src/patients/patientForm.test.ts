@@ -79,13 +79,14 @@ describe('createPatientFormSchema', () => {
   });
 });
 
-test('toPatientFields trims single-line fields, and keeps multiline ones as typed', () => {
-  const values = createValues({ fileNumber: ' F-1 ', managementPlan: ' - Inhaler\n' });
+test('toPatientFields trims a single-line field', () => {
+  expect(toPatientFields(createValues({ fileNumber: ' F-1 ' }), TODAY).fileNumber).toBe('F-1');
+});
 
-  expect(toPatientFields(values, TODAY)).toMatchObject({
-    fileNumber: 'F-1',
-    managementPlan: ' - Inhaler\n',
-  });
+test('toPatientFields keeps a multiline field as typed', () => {
+  const values = createValues({ managementPlan: ' - Inhaler\n' });
+
+  expect(toPatientFields(values, TODAY).managementPlan).toBe(' - Inhaler\n');
 });
 
 describe('toPatientChanges', () => {

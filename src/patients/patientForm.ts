@@ -10,7 +10,7 @@ import {
   patientSchema,
 } from '../records/patient';
 
-const formShape = patientSchema
+const baseFormSchema = patientSchema
   .pick({
     name: true,
     fileNumber: true,
@@ -23,13 +23,13 @@ const formShape = patientSchema
   })
   .extend({ ageMode: z.enum(['age', 'birthYear']), ageText: z.string() });
 
-export type PatientFormValues = z.infer<typeof formShape>;
+export type PatientFormValues = z.infer<typeof baseFormSchema>;
 export type AgeInput = Pick<PatientFormValues, 'ageMode' | 'ageText'>;
 type AgeFields = Pick<Patient, 'birthYear' | 'ageYears'>;
 
 /** An unchanged `savedAge` stays valid, even when it has since advanced past the limit. */
 export function createPatientFormSchema(today: CalendarDate, savedAge: AgeInput) {
-  return formShape.refine(
+  return baseFormSchema.refine(
     (values) =>
       (values.ageMode === savedAge.ageMode && values.ageText === savedAge.ageText) ||
       parseAge(values, today) !== null,
@@ -44,11 +44,11 @@ export function parseAge({ ageMode, ageText }: AgeInput, today: CalendarDate): A
   if (digits === '') return { birthYear: null, ageYears: null };
   if (!/^\d+$/.test(digits)) return null;
 
-  const number = Number(digits);
+  const typedNumber = Number(digits);
   const fields =
     ageMode === 'age'
-      ? { birthYear: getYear(today) - number, ageYears: number }
-      : { birthYear: number, ageYears: null };
+      ? { birthYear: getYear(today) - typedNumber, ageYears: typedNumber }
+      : { birthYear: typedNumber, ageYears: null };
   const isValid = patientSchema.pick({ birthYear: true, ageYears: true }).safeParse(fields).success;
   return isValid && isBirthYearAllowed(fields.birthYear, today) ? fields : null;
 }

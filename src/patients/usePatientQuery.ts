@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { useToday } from '../device/TodayContext';
+import { filterEntries, type PatientFilter } from '../records/filters';
 import { usePatientIndex } from '../records/RecordStoreContext';
-import { filterEntries, type PatientFilter, searchEntries } from '../records/search';
+import { searchEntries } from '../records/search';
 import { useSettingsStore } from '../settings-store/SettingsStoreContext';
-import { ignoreError } from '../state/ignoreError';
 import { useDebouncedValue } from '../state/useDebouncedValue';
+import { ignoreError } from '../utilities/ignoreError';
 
 const SEARCH_DELAY_MS = 200;
 

@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { createRequiredContext } from '../state/createRequiredContext';
-import { ignoreError } from '../state/ignoreError';
 import { useObservable } from '../state/useObservable';
+import { ignoreError } from '../utilities/ignoreError';
 import type { PatientEntry } from './patientEntry';
 import { findEntry, type PatientIndex } from './patientIndex';
 import type { RecordStore } from './recordStore';

@@ -1,4 +1,4 @@
-const NON_ASCII = /[^\x20-\x5F\x61-\x7E]/;
+const CHARACTER_TO_FOLD = /[^\x20-\x5F\x61-\x7E]/;
 
 // Latin and Greek accents. Cyrillic letters keep theirs, because й and и are different letters.
 const ACCENTED_LETTER = /([^\u0400-\u052F])[\u0300-\u036F]+/g;
@@ -73,14 +73,14 @@ const replaceLettersAndDigits = createReplacer(
 
 /** Returns the form of `text` in which search and sorting compare it. */
 export function foldText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (!CHARACTER_TO_FOLD.test(text)) return text.toLowerCase();
 
   const withoutAccents = text
     .replace(APOSTROPHE, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTED_LETTER, '$1');
-  if (!NON_ASCII.test(withoutAccents)) return withoutAccents;
+  if (!CHARACTER_TO_FOLD.test(withoutAccents)) return withoutAccents;
 
   const withoutMarks = withoutAccents.replace(IGNORED_CHARACTER, '');
   // Composing again keeps a kana with a voicing mark from matching the same kana without one.

@@ -7,13 +7,13 @@ const UPCOMING_DAY_COUNT = 14;
 /** Every patient has exactly one. The last two show the Active badge. */
 export type FollowUpStatus = 'completed' | 'overdue' | 'upcoming' | 'later' | 'noDate';
 
-type FollowUpFields = Pick<Patient, 'status' | 'nextFollowUp'>;
+type FollowUpState = Pick<Patient, 'status' | 'nextFollowUp'>;
 
 /** Returns a function that gives a patient's status on `today`, cheap enough for a whole list. */
 export function createStatusClassifier(today: CalendarDate) {
   const lastUpcomingDate = addDays(today, UPCOMING_DAY_COUNT);
 
-  return function getStatus({ status, nextFollowUp }: FollowUpFields): FollowUpStatus {
+  return function getStatus({ status, nextFollowUp }: FollowUpState): FollowUpStatus {
     if (status === 'completed') return 'completed';
     if (nextFollowUp === null) return 'noDate';
     if (nextFollowUp < today) return 'overdue';
@@ -21,7 +21,7 @@ export function createStatusClassifier(today: CalendarDate) {
   };
 }
 
-export function getFollowUpStatus(patient: FollowUpFields, today: CalendarDate): FollowUpStatus {
+export function getFollowUpStatus(patient: FollowUpState, today: CalendarDate): FollowUpStatus {
   return createStatusClassifier(today)(patient);
 }
 
@@ -65,7 +65,6 @@ export function getDueCount(
 }
 
 export interface FollowUpWarnings {
-  hasNoDate: boolean;
   /** The last visit, when the follow-up date is on or before it. */
   seenWithoutRebookingOn: CalendarDate | null;
   /** The patient is completed, so every filter ignores their date. */
@@ -73,7 +72,7 @@ export interface FollowUpWarnings {
 }
 
 export function getFollowUpWarnings(
-  { status, nextFollowUp }: FollowUpFields,
+  { status, nextFollowUp }: FollowUpState,
   lastVisitDate: StoredPatient['lastVisitDate'],
 ): FollowUpWarnings {
   const isActive = status === 'active';
@@ -81,14 +80,16 @@ export function getFollowUpWarnings(
     nextFollowUp !== null && lastVisitDate !== null && nextFollowUp <= lastVisitDate;
 
   return {
-    hasNoDate: isActive && nextFollowUp === null,
     seenWithoutRebookingOn: isActive && isSeenSinceDue ? lastVisitDate : null,
     isDateIgnored: !isActive && nextFollowUp !== null,
   };
 }
 
 /** Returns the follow-up date when it can be recorded as missed: today or earlier. */
-export function getMissableDate(patient: FollowUpFields, today: CalendarDate): CalendarDate | null {
+export function getReachedFollowUpDate(
+  patient: FollowUpState,
+  today: CalendarDate,
+): CalendarDate | null {
   const { status, nextFollowUp } = patient;
   return status === 'active' && nextFollowUp !== null && nextFollowUp <= today
     ? nextFollowUp

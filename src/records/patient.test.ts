@@ -1,5 +1,4 @@
-import { createPatient } from '../../test/factories';
-import { createPatientFields } from '../../test/testStores';
+import { createPatient, createPatientFields } from '../../test/factories';
 import { applyPatientChanges, buildPatient, isBirthYearAllowed, patientSchema } from './patient';
 
 const TIMESTAMP = '2027-01-12T10:00:00.000Z';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type CalendarDate, getYear } from '../dates/calendarDate';
+import { toTimestamp } from '../dates/timestamp';
 import {
   calendarDateSchema,
   createTextSchema,
@@ -8,7 +9,7 @@ import {
   isNotBlank,
   timestampSchema,
 } from './fields';
-import { applyChanges, toTimestamp } from './versioning';
+import { applyChanges } from './versioning';
 
 export const PATIENT_TEXT_LIMITS = {
   name: 120,

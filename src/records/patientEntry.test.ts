@@ -1,4 +1,4 @@
-import { createEntries } from '../../test/testStores';
+import { createEntries } from '../../test/factories';
 
 test.each([
   [

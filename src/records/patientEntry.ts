@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
-import { findFirstIndex } from './findFirstIndex';
+import { findFirstIndex } from '../utilities/findFirstIndex';
 import { foldText } from './foldText';
 import type { Patient } from './patient';
 import { getLastVisitDate, type VisitNote } from './visitNote';
@@ -25,6 +25,7 @@ export interface PatientEntry extends StoredPatient {
 // Sorts after every date, and before every character of a name, respectively.
 const NO_DATE = '~';
 const SEPARATOR = '\u0001';
+const AFTER_SEPARATOR = '\u0002';
 
 export function createEntry({ patient, lastVisitDate, noteCount }: StoredPatient): PatientEntry {
   const { id, name, fileNumber, diagnosis, status, nextFollowUp } = patient;
@@ -68,6 +69,6 @@ export function getEntriesOnDate(
 ): PatientEntry[] {
   return sortedEntries.slice(
     findSortIndex(sortedEntries, date),
-    findSortIndex(sortedEntries, date + NO_DATE),
+    findSortIndex(sortedEntries, date + AFTER_SEPARATOR),
   );
 }

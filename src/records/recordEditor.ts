@@ -1,5 +1,5 @@
 import type { Transaction } from '../storage/transaction';
-import { haveSameItems } from './haveSameItems';
+import { haveSameItems } from '../utilities/haveSameItems';
 import { getNotePartitionName, getPatientPartitionName } from './partitions';
 import type { Patient } from './patient';
 import { createEntry, type PatientEntry, summarizeNotes, toStoredPatient } from './patientEntry';

@@ -3,8 +3,8 @@ import { getDueEntries } from './followUp';
 import { applyPatientChanges, buildPatient, type PatientFields } from './patient';
 import type { RecordEditor } from './recordEditor';
 import { type FollowUpChange, getFollowUpChanges, revertFollowUpChange } from './undo';
-import { applyChanges, toTimestamp } from './versioning';
-import type { VisitNote, VisitNoteFields } from './visitNote';
+import { applyChanges } from './versioning';
+import { buildNote, type VisitNote, type VisitNoteFields } from './visitNote';
 
 /** A retry finds the patient of the first attempt and updates it, so it makes one record. */
 export function addPatient(editor: RecordEditor, id: string, fields: PatientFields, now: number) {
@@ -28,12 +28,6 @@ export async function deletePatient(editor: RecordEditor, patientId: string) {
   if (!editor.findPatient(patientId)) return;
   await editor.updateNotes(patientId, () => []);
   editor.removePatient(patientId);
-}
-
-export function buildNote(fields: VisitNoteFields, now: number): VisitNote {
-  const { id, patientId, visitDate, text } = fields;
-  const timestamp = toTimestamp(now);
-  return { id, patientId, visitDate, text, createdAt: timestamp, updatedAt: timestamp };
 }
 
 /** Updates the note with the id of `fields`, or adds it. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import type { ProgressListener } from '../state/progress';
 import type { Database } from '../storage/database';
 import type { PartitionReader, Transaction } from '../storage/transaction';
-import { groupBy } from './groupBy';
+import { groupBy } from '../utilities/groupBy';
+import type { ProgressListener } from '../utilities/progress';
 import {
   getNotePartitionName,
   getPatientPartitionName,

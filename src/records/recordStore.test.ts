@@ -1,7 +1,11 @@
-import { createNote, createPatient, generateId } from '../../test/factories';
 import {
+  createNote,
   createNoteFields,
+  createPatient,
   createPatientFields,
+  generateId,
+} from '../../test/factories';
+import {
   getEntry,
   getPatient,
   openSeededStores,
@@ -67,7 +71,7 @@ describe('patients', () => {
     });
   });
 
-  test('a save without changes leaves the index alone', async () => {
+  test('a save without changes leaves the index unchanged', async () => {
     const index = recordStore.index.getSnapshot();
 
     await recordStore.editPatient(patient.id, { name: 'Bell' });
@@ -127,7 +131,7 @@ describe('notes', () => {
     expect(getLoadedTexts()).toEqual(['Second visit', 'First visit']);
   });
 
-  test('a note without a follow-up date leaves the patient alone', async () => {
+  test('a note without a follow-up date leaves the patient unchanged', async () => {
     await recordStore.saveNote(newNote, { nextFollowUp: undefined });
 
     expect(getPatient(stores, patient.id)).toEqual(patient);
@@ -151,7 +155,7 @@ describe('notes', () => {
     expect((await readRecords(stores)).notes).toEqual([{ ...note, text, updatedAt }]);
   });
 
-  test("deleting a note leaves the patient's dates alone", async () => {
+  test("deleting a note leaves the patient's dates unchanged", async () => {
     await recordStore.deleteNote(patient.id, note.id);
 
     expect(await readRecords(stores)).toEqual({ patients: [patient], notes: [] });
@@ -184,11 +188,10 @@ describe('notes', () => {
   test('memory keeps the old records until the manifest is written', async () => {
     await recordStore.loadNotes(patient.id);
     let memoryAtManifestWrite;
-    stores.storage.shouldFail = ({ key }) => {
+    stores.storage.onOperation = ({ key }) => {
       if (key === 'manifest') {
         memoryAtManifestWrite = [getLoadedTexts(), getPatient(stores, patient.id).nextFollowUp];
       }
-      return false;
     };
 
     await recordStore.saveNote(newNote, { nextFollowUp: '2027-01-19' });

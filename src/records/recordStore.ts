@@ -1,16 +1,15 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Clock } from '../device/deviceServices';
 import type { Observable } from '../state/observable';
-import { type ProgressListener, scaleProgress } from '../state/progress';
 import type { Database } from '../storage/database';
 import type { Transaction } from '../storage/transaction';
+import { type ProgressListener, scaleProgress } from '../utilities/progress';
 import { getNotePartitionName, PATIENTS_TABLE } from './partitions';
 import type { PatientFields } from './patient';
 import { createEntry } from './patientEntry';
 import { createIndex, type PatientIndex } from './patientIndex';
 import { cacheNotes, createRecordCache } from './recordCache';
 import { createRecordEditor, type RecordEditor } from './recordEditor';
-import * as operations from './recordOperations';
 import {
   createRecordSource,
   readRecordSet,
@@ -19,7 +18,8 @@ import {
   writeRecordSet,
 } from './recordSet';
 import type { FollowUpChange } from './undo';
-import type { VisitNote, VisitNoteFields } from './visitNote';
+import { buildNote, type VisitNote, type VisitNoteFields } from './visitNote';
+import * as operations from './recordOperations';
 
 export type FollowUpFields = Partial<Pick<PatientFields, 'nextFollowUp' | 'status'>>;
 
@@ -73,6 +73,9 @@ export interface RecordStore {
   rebuild(transaction: Transaction, records: RecordSet): Promise<void>;
 }
 
+/** The share of a merge's progress that reading the current notes takes. */
+const READ_PROGRESS_FRACTION = 0.4;
+
 /** Reads the patients and no notes. A read failure sets the database's status. */
 export async function openRecordStore(
   database: Database,
@@ -81,15 +84,15 @@ export async function openRecordStore(
 ): Promise<RecordStore> {
   const cache = createRecordCache(await readIndex(database));
 
-  function commit<Result>(
+  function commitEdit<Result>(
     change: (editor: RecordEditor, now: number) => Result | Promise<Result>,
-    isObsoleteDraft?: Parameters<DraftRemover>[1],
+    shouldRemoveDraft?: Parameters<DraftRemover>[1],
   ): Promise<Result> {
     return database.commit(async (transaction) => {
       const editor = createRecordEditor(transaction, cache);
       const result = await change(editor, clock.now());
       await editor.writeChanges();
-      if (isObsoleteDraft) await removeDrafts(transaction, isObsoleteDraft);
+      if (shouldRemoveDraft) await removeDrafts(transaction, shouldRemoveDraft);
       return result;
     });
   }
@@ -109,25 +112,25 @@ export async function openRecordStore(
       }),
 
     addPatient: (patientId, fields) =>
-      commit(
+      commitEdit(
         (editor, now) => operations.addPatient(editor, patientId, fields, now),
         (draft) => draft.recordId === patientId,
       ),
 
     editPatient: (patientId, changes) =>
-      commit(
+      commitEdit(
         (editor, now) => operations.updatePatient(editor, patientId, changes, now),
         (draft) => draft.recordId === patientId,
       ),
 
     deletePatient: (patientId) =>
-      commit(
+      commitEdit(
         (editor) => operations.deletePatient(editor, patientId),
         (draft) => draft.patientId === patientId,
       ),
 
     saveNote: (fields, followUp = {}) =>
-      commit(
+      commitEdit(
         async (editor, now) => {
           await operations.putNote(editor, fields, now);
           return operations.updatePatient(editor, fields.patientId, followUp, now);
@@ -136,27 +139,27 @@ export async function openRecordStore(
       ),
 
     deleteNote: (patientId, noteId) =>
-      commit(
+      commitEdit(
         (editor) => operations.deleteNote(editor, patientId, noteId),
         (draft) => draft.recordId === noteId,
       ),
 
     setFollowUp: (patientId, followUp) =>
-      commit((editor, now) => operations.updatePatient(editor, patientId, followUp, now)),
+      commitEdit((editor, now) => operations.updatePatient(editor, patientId, followUp, now)),
 
     rebookMissedVisit: (note, followUp) =>
-      commit(async (editor, now) => {
+      commitEdit(async (editor, now) => {
         await operations.putNote(editor, note, now);
-        const missedVisitNote = operations.buildNote(note, now);
+        const missedVisitNote = buildNote(note, now);
         const changes = operations.updatePatient(editor, note.patientId, followUp, now);
         return changes.map((change) => ({ ...change, missedVisitNote }));
       }),
 
     rescheduleDay: (sourceDate, targetDate) =>
-      commit((editor, now) => operations.rescheduleDay(editor, sourceDate, targetDate, now)),
+      commitEdit((editor, now) => operations.rescheduleDay(editor, sourceDate, targetDate, now)),
 
     undo: (changes) =>
-      commit(async (editor, now) => {
+      commitEdit(async (editor, now) => {
         let revertedCount = 0;
         for (const change of changes) {
           if (await operations.undoChange(editor, change, now)) revertedCount++;
@@ -176,10 +179,18 @@ export async function openRecordStore(
     updateAll: (update, onProgress) =>
       database.commit(async (transaction) => {
         const source = createRecordSource(transaction, cache);
-        const current = await readRecordSet(source, scaleProgress(onProgress, 0, 0.4));
+        const current = await readRecordSet(
+          source,
+          scaleProgress(onProgress, 0, READ_PROGRESS_FRACTION),
+        );
         const { records, result } = update(current);
         if (records) {
-          await writeRecordSet(transaction, cache, records, scaleProgress(onProgress, 0.4, 1));
+          await writeRecordSet(
+            transaction,
+            cache,
+            records,
+            scaleProgress(onProgress, READ_PROGRESS_FRACTION, 1),
+          );
         }
         return result;
       }),

@@ -1,6 +1,6 @@
-import { createPatient } from '../../test/factories';
+import { createNoteFields, createPatient } from '../../test/factories';
 import { createPatientInSamePartitions } from '../../test/partitionCollision';
-import { createNoteFields, getPatient, openSeededStores, readRecords } from '../../test/testStores';
+import { getPatient, openSeededStores, readRecords } from '../../test/testStores';
 
 const DUE_DATE = '2027-01-12';
 

@@ -15,7 +15,7 @@ test('a change advances updatedAt when the clock was set back', () => {
   expect(applyChanges(record, { text: 'New' }, 0).updatedAt).toBe('2027-01-12T10:00:00.001Z');
 });
 
-test.each(['Old', undefined])('setting a field to %s leaves the record alone', (text) => {
+test.each(['Old', undefined])('setting a field to %s leaves the record unchanged', (text) => {
   expect(applyChanges(record, { text }, NEXT_DAY)).toBe(record);
 });
 

@@ -1,10 +1,8 @@
+import { toTimestamp } from '../dates/timestamp';
+
 interface VersionedRecord {
   id: string;
   updatedAt: string;
-}
-
-export function toTimestamp(instant: number): string {
-  return new Date(instant).toISOString();
 }
 
 /** Compares instants, because imported timestamps can have different offsets and precisions. */

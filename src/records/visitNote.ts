@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addDays, type CalendarDate, getDaysBetween } from '../dates/calendarDate';
+import { toTimestamp } from '../dates/timestamp';
 import {
   calendarDateSchema,
   createTextSchema,
@@ -39,7 +40,7 @@ export function isVisitDateAllowed(visitDate: CalendarDate, today: CalendarDate)
 export const MISSED_VISIT_PREFIXES = {
   en: 'Did not attend.',
   fr: 'Rendez-vous non honoré.',
-} as const;
+};
 
 const missedVisitPrefixes = Object.values(MISSED_VISIT_PREFIXES);
 
@@ -63,4 +64,10 @@ export function sortNotesNewestFirst(notes: readonly VisitNote[]): VisitNote[] {
       return note.visitDate < otherNote.visitDate ? 1 : -1;
     return Date.parse(otherNote.createdAt) - Date.parse(note.createdAt);
   });
+}
+
+export function buildNote(fields: VisitNoteFields, now: number): VisitNote {
+  const { id, patientId, visitDate, text } = fields;
+  const timestamp = toTimestamp(now);
+  return { id, patientId, visitDate, text, createdAt: timestamp, updatedAt: timestamp };
 }

@@ -16,8 +16,8 @@ import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Progress';
 import { Screen, ScreenBody, ScreenTitle } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { useTrySave } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
+import { useTrySave } from '../ui/useTrySave';
 import { useRecovery } from './RecoveryContext';
 
 interface RecoveryScreenProps {
@@ -105,7 +105,7 @@ function ReadableRecords({ records, onRecovered }: RecoveryScreenProps & { recor
           />
         )}
         <Button
-          label={hasRecords ? strings.keep : strings.startOver}
+          label={hasRecords ? strings.keep : strings.continueWithoutRecords}
           variant="secondary"
           isBusy={isRunning}
           onPress={keepRecords}

@@ -1,9 +1,13 @@
-import { createNote, createPatient, generateId } from '../../test/factories';
-import { FakeIosStorage } from '../../test/fakes/fakeIosStorage';
 import {
+  createNote,
   createNoteDraft,
   createNoteFields,
+  createPatient,
   createPatientFields,
+  generateId,
+} from '../../test/factories';
+import { FakeIosStorage } from '../../test/fakes/fakeIosStorage';
+import {
   getEntry,
   getStoredKeys,
   openSeededStores,
@@ -54,6 +58,15 @@ test('a patient whose notes were lost has no last visit', async () => {
   await keepReadableRecords();
 
   expect(getEntry(stores, patientId)).toMatchObject({ lastVisitDate: null, noteCount: 0 });
+});
+
+test('a draft that edits a lost note becomes the draft of a new note', async () => {
+  await storeDraft(createNoteDraft({ patientId, recordId: note.id, isNewRecord: false }));
+  await restartWithout('notes/');
+
+  await keepReadableRecords();
+
+  expect(stores.draftStore.drafts.getSnapshot()).toMatchObject([{ isNewRecord: true }]);
 });
 
 describe('notes whose patient was lost', () => {
@@ -159,6 +172,15 @@ describe('damage after launch', () => {
     await keepReadableRecords();
 
     expect((await readRecords(await restartStores(stores))).patients).toEqual(records.patients);
+  });
+
+  test('keeps the notes that are in memory', async () => {
+    await stores.recordStore.loadNotes(patientId);
+    await loseAllValues();
+
+    await keepReadableRecords();
+
+    expect((await readRecords(await restartStores(stores))).notes).toEqual([note]);
   });
 
   test('keeps a draft that could not be written', async () => {

@@ -1,4 +1,4 @@
-import { isObsoleteDraft, type RecordLookup } from '../drafts/draft';
+import { type Draft, isObsoleteDraft, type RecordLookup } from '../drafts/draft';
 import type { DraftStore } from '../drafts/draftStore';
 import { type RecordSet, salvageRecordSet } from '../records/recordSet';
 import type { RecordStore } from '../records/recordStore';
@@ -26,9 +26,13 @@ export function createRecovery(stores: RecoveryStores): Recovery {
   return {
     async findReadableRecords() {
       const { patients, notes } = await salvageRecordSet(database);
-      // After damage that happened since launch, memory can hold the only copy of a patient.
+      // After damage that happened since launch, memory can hold the only copy of a record.
       const loadedPatients = recordStore.index.getSnapshot().entries.map((entry) => entry.patient);
-      return { patients: keepNewestById([...loadedPatients, ...patients]), notes };
+      const loadedNotes = [...recordStore.loadedNotes.getSnapshot().values()].flat();
+      return {
+        patients: keepNewestById([...loadedPatients, ...patients]),
+        notes: keepNewestById([...loadedNotes, ...notes]),
+      };
     },
 
     async keepRecords(records) {
@@ -36,9 +40,11 @@ export function createRecovery(stores: RecoveryStores): Recovery {
         hasPatient: (patientId) => records.patients.some(({ id }) => id === patientId),
         hasNote: (_patientId, noteId) => records.notes.some(({ id }) => id === noteId),
       };
-      const drafts = (await draftStore.salvageDrafts()).filter(
-        (draft) => !isObsoleteDraft(draft, keptRecords),
-      );
+      const isEditOfLostNote = ({ kind, patientId, recordId }: Draft) =>
+        kind === 'note' && !keptRecords.hasNote(patientId, recordId);
+      const drafts = (await draftStore.salvageDrafts())
+        .filter((draft) => !isObsoleteDraft(draft, keptRecords))
+        .map((draft) => (isEditOfLostNote(draft) ? { ...draft, isNewRecord: true } : draft));
 
       await database.rebuild(async (transaction, writeValue) => {
         await settingsStore.rebuild(writeValue);

@@ -6,6 +6,7 @@ import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import { Text } from '../ui/Text';
 import type { ColorName } from '../ui/tokens';
 import { TONES } from '../ui/tones';
+import { joinSpokenParts } from '../i18n/formatting';
 
 interface DayCellProps {
   date: CalendarDate;
@@ -28,9 +29,11 @@ export function DayCell({ date, dueCount, isSelected, onPress }: DayCellProps) {
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={[date === today && strings.common.today, formatDate(date, 'long'), dueText]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinSpokenParts([
+        date === today && strings.common.today,
+        formatDate(date, 'long'),
+        dueText,
+      ])}
       onPress={onPress}
       className="flex-1 p-px active:opacity-60"
     >
@@ -43,9 +46,9 @@ export function DayCell({ date, dueCount, isSelected, onPress }: DayCellProps) {
         <Text
           variant="smallLabel"
           color={color}
-          maxFontSizeMultiplier={1}
+          maxFontSizeMultiplier={1.15}
           numberOfLines={1}
-          className="min-w-12 text-center"
+          className="min-w-11 text-center"
         >
           {dueCount > MAX_LABELED_COUNT ? dueCount : dueText}
         </Text>

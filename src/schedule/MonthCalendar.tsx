@@ -43,13 +43,13 @@ export function MonthCalendar({
           {formatMonth(monthStart)}
         </Text>
         <IconButton
-          isBare
+          isBorderless
           icon={ChevronLeft}
           label={strings.previousMonth}
           onPress={() => onChangeMonth(addMonths(monthStart, -1))}
         />
         <IconButton
-          isBare
+          isBorderless
           icon={ChevronRight}
           label={strings.nextMonth}
           onPress={() => onChangeMonth(addMonths(monthStart, 1))}

@@ -109,7 +109,7 @@ export function ScheduleScreen() {
             text={instruction}
             accessory={
               <IconButton
-                isBare
+                isBorderless
                 icon={X}
                 color="primary"
                 label={common.cancel}

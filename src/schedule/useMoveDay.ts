@@ -4,8 +4,8 @@ import { useUndoToast } from '../follow-up/useUndoToast';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
 import { getDueCount } from '../records/followUp';
 import { usePatientIndex, useRecordStore } from '../records/RecordStoreContext';
-import { useTrySave } from '../ui/toast';
 import { useConfirm } from '../ui/useConfirm';
+import { useTrySave } from '../ui/useTrySave';
 
 /** Returns a function that moves a day's patients after a confirmation, and resolves whether it did. */
 export function useMoveDay() {

@@ -38,7 +38,7 @@ test('an undefined field keeps its value', async () => {
   expect((await reopenSettingsStore()).settings.getSnapshot().appLockEnabled).toBe(false);
 });
 
-test('a failed update leaves memory alone', async () => {
+test('a failed update leaves memory unchanged', async () => {
   stores.storage.rejectsWrites = true;
 
   await expect(settings.update({ appLockEnabled: true })).rejects.toThrow();

@@ -20,8 +20,8 @@ import { routes } from '../ui/routes';
 import { Screen, ScreenBody, ScreenHeader, ScreenTitle } from '../ui/Screen';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
-import { useTrySave } from '../ui/toast';
 import { usePickOption } from '../ui/usePickOption';
+import { useTrySave } from '../ui/useTrySave';
 
 export function SettingsScreen() {
   const { settings: strings, backup, common } = useStrings();

@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider as NavigationThemeProvider,
+} from 'expo-router';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -55,10 +60,10 @@ function Navigator() {
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
-    <ThemeProvider
+    <NavigationThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } }}
     >
       <Stack screenOptions={{ headerShown: false, animation }} />
-    </ThemeProvider>
+    </NavigationThemeProvider>
   );
 }

@@ -1,9 +1,13 @@
-import { createNote, createPatient, generateId } from '../../test/factories';
 import {
+  createNote,
   createNoteDraft,
   createNoteFields,
+  createPatient,
   createPatientDraft,
   createPatientFields,
+  generateId,
+} from '../../test/factories';
+import {
   getStoredKeys,
   openSeededStores,
   openTestStores,
@@ -18,10 +22,15 @@ beforeEach(async () => {
   stores = await openSeededStores({ patients: [patient], notes: [createNote({ patientId })] });
 });
 
-test('a fresh install is ready and writes nothing', async () => {
-  const { database, storage, storageMarker } = await openTestStores();
+test('a fresh install is ready', async () => {
+  const { database } = await openTestStores();
 
   expect(database.status.getSnapshot()).toBe('ready');
+});
+
+test('a fresh install writes nothing', async () => {
+  const { storage, storageMarker } = await openTestStores();
+
   expect([storage.values.size, storageMarker.isCreated]).toEqual([0, false]);
 });
 

@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
 import type { DeviceServices } from '../device/deviceServices';
-import { ignoreError } from '../state/ignoreError';
 import { createObservable, type Observable } from '../state/observable';
+import { ignoreError } from '../utilities/ignoreError';
 import { getListedChunkKeys, parseChunkKey, removeUnlistedChunks } from './chunks';
-import { NewerFormatError, StorageReadError, WritesBlockedError } from './errors';
+import { DatabaseStatusError, NewerFormatError, StorageReadError } from './errors';
 import { createValueWriter, readJsonValue, type ValueWriter } from './jsonValues';
 import { EMPTY_MANIFEST, type Manifest, readManifest, writeManifest } from './manifest';
 import { salvageRows } from './salvage';
@@ -74,7 +74,7 @@ export async function openDatabase(services: DatabaseServices): Promise<Database
 
   function assertStatus(expectedStatus: DatabaseStatus) {
     if (status.getSnapshot() !== expectedStatus) {
-      throw new WritesBlockedError(
+      throw new DatabaseStatusError(
         `Database status is "${status.getSnapshot()}", expected "${expectedStatus}"`,
       );
     }

@@ -7,6 +7,6 @@ export class NewerFormatError extends Error {
   override name = 'NewerFormatError';
 }
 
-export class WritesBlockedError extends Error {
-  override name = 'WritesBlockedError';
+export class DatabaseStatusError extends Error {
+  override name = 'DatabaseStatusError';
 }

@@ -1,4 +1,4 @@
-import { ignoreError } from '../state/ignoreError';
+import { ignoreError } from '../utilities/ignoreError';
 
 /** Returns a function that runs each task after all earlier tasks have settled. */
 export function createSerialQueue() {

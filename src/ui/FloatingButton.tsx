@@ -2,11 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { useBottomPadding } from './Screen';
 import { floatingShadow } from './tokens';
-
-/** The space that scrolling content leaves so that its last row clears the button. */
-export const FLOATING_BUTTON_CLEARANCE = 76;
+import { useBottomPadding } from './useBottomPadding';
 
 interface FloatingButtonProps {
   icon: LucideIcon;

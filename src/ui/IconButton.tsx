@@ -10,11 +10,11 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   /** Omits the circle, for a button inside a field or a card. */
-  isBare?: boolean;
+  isBorderless?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isBare = false }: IconButtonProps) {
-  const circleClass = isBare ? '' : 'border border-border bg-surface';
+export function IconButton({ icon, label, onPress, color, isBorderless = false }: IconButtonProps) {
+  const circleClass = isBorderless ? '' : 'border border-border bg-surface';
 
   return (
     <Pressable

@@ -10,7 +10,7 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
 }
 
 /** A text input without a border. Autofill is off, so the system never stores patient data. */
-export function BareInput(props: InputProps) {
+export function BorderlessInput(props: InputProps) {
   const { palette } = useTheme();
 
   return (
@@ -39,7 +39,7 @@ export function Input({
   const validColorClass = isFocused ? 'border-primary' : 'border-inputBorder';
 
   return (
-    <BareInput
+    <BorderlessInput
       {...props}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       onFocus={() => setIsFocused(true)}

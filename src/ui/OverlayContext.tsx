@@ -1,12 +1,14 @@
-import { createContext, type ReactNode, useCallback, useRef, useState } from 'react';
+import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { createRequiredContext } from '../state/createRequiredContext';
 import { hideToast } from './toast';
+import { OVERLAY_ANIMATION_MS } from './tokens';
 
-export const OVERLAY_ANIMATION_MS = 180;
-
-/** Shows the rendered overlay until it calls `close`, and resolves the value passed to `close`. */
+/**
+ * Shows the rendered overlay until it calls `close`, and resolves the value passed to `close`.
+ * Resolves undefined when the lock removes the overlay, and for the second of two quick taps.
+ */
 type PresentOverlay = <Result>(
   render: (close: (result?: Result) => void) => ReactNode,
 ) => Promise<Result | undefined>;
@@ -31,27 +33,47 @@ export const OverlayClosingContext = createContext(false);
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const nextIdRef = useRef(0);
+  const resolversRef = useRef(new Set<(result: undefined) => void>());
+  // Until an overlay has rendered, it does not cover the control that opened it.
+  const isOpeningRef = useRef(false);
 
-  const presentOverlay: PresentOverlay = useCallback(
-    (render) =>
-      new Promise((resolve) => {
-        const id = nextIdRef.current++;
-        const element = render((result) => {
-          setOverlays((list) =>
-            list.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
-          );
-          setTimeout(
-            () => setOverlays((list) => list.filter((overlay) => overlay.id !== id)),
-            OVERLAY_ANIMATION_MS,
-          );
-          resolve(result);
-        });
-        Keyboard.dismiss();
-        hideToast();
-        setOverlays((list) => [...list, { id, element, isClosing: false }]);
-      }),
-    [],
-  );
+  useEffect(() => {
+    isOpeningRef.current = false;
+  }, [overlays]);
+
+  useEffect(() => {
+    const resolvers = resolversRef.current;
+    return () => resolvers.forEach((resolve) => resolve(undefined));
+  }, []);
+
+  const presentOverlay: PresentOverlay = useCallback((render) => {
+    function closeOverlay(id: number) {
+      isOpeningRef.current = false;
+      setOverlays((list) =>
+        list.map((overlay) => (overlay.id === id ? { ...overlay, isClosing: true } : overlay)),
+      );
+      setTimeout(
+        () => setOverlays((list) => list.filter((overlay) => overlay.id !== id)),
+        OVERLAY_ANIMATION_MS,
+      );
+    }
+
+    if (isOpeningRef.current) return Promise.resolve(undefined);
+    isOpeningRef.current = true;
+    Keyboard.dismiss();
+    hideToast();
+
+    return new Promise((resolve) => {
+      const id = nextIdRef.current++;
+      const element = render((result) => {
+        closeOverlay(id);
+        resolversRef.current.delete(resolve);
+        resolve(result);
+      });
+      resolversRef.current.add(resolve);
+      setOverlays((list) => [...list, { id, element, isClosing: false }]);
+    });
+  }, []);
 
   const topOverlay = overlays.filter((overlay) => !overlay.isClosing).pop();
 

@@ -9,8 +9,9 @@ import Animated, {
 
 import { useDeviceServices } from '../device/DeviceServicesContext';
 import { useStrings } from '../i18n/I18nContext';
-import { OVERLAY_ANIMATION_MS, OverlayClosingContext } from './OverlayContext';
+import { OverlayClosingContext } from './OverlayContext';
 import { Text } from './Text';
+import { OVERLAY_ANIMATION_MS } from './tokens';
 
 /** Runs from 0 to 1 as the overlay opens, and back as it closes. It jumps under Reduce Motion. */
 export function useOverlayVisibility(): SharedValue<number> {
@@ -58,6 +59,8 @@ export function OverlayFrame({
     <View
       role="dialog"
       aria-modal
+      // `View` does not pass `aria-modal` on to iOS.
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onClose}
       className={`absolute inset-0 ${className} ${isClosing ? 'pointer-events-none' : ''}`}

@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -7,14 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n/I18nContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-
-const MIN_BOTTOM_PADDING = 16;
-
-/** Returns the padding that keeps content clear of the home indicator or navigation bar. */
-export function useBottomPadding(): number {
-  const { bottom } = useSafeAreaInsets();
-  return Math.max(bottom + 4, MIN_BOTTOM_PADDING);
-}
+import { useBottomPadding } from './useBottomPadding';
+import { useGoBack } from './useGoBack';
 
 /** The root of every screen: the background, and the top and side safe areas. */
 export function Screen({ children }: { children: ReactNode }) {
@@ -29,15 +22,6 @@ export function Screen({ children }: { children: ReactNode }) {
       {children}
     </View>
   );
-}
-
-/** Returns a function that leaves the screen. A second quick call would also leave the one below. */
-export function useGoBack() {
-  const navigation = useNavigation();
-
-  return function goBack() {
-    if (navigation.isFocused()) navigation.goBack();
-  };
 }
 
 /** The row at the top of a pushed screen: Back, then an optional title and action. */
@@ -77,6 +61,7 @@ export function ScreenTitle({ children }: { children: string }) {
   );
 }
 
+/** Scrolling content. It is focusable, so that a hardware keyboard can scroll text without controls. */
 export function ScreenBody({ children }: { children: ReactNode }) {
   const paddingBottom = useBottomPadding();
 

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { getKeys } from '../state/getKeys';
+import { getKeys } from '../utilities/getKeys';
 import { Text } from './Text';
 
 interface SegmentedControlProps<Value extends string> {

@@ -4,7 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { OverlayFrame, OverlayTitle, useOverlayVisibility } from './OverlayFrame';
-import { useBottomPadding } from './Screen';
+import { OVERLAY_ANIMATION_MS } from './tokens';
+import { useBottomPadding } from './useBottomPadding';
 
 const PANEL_STYLE = { maxHeight: '88%' } as const;
 const CLOSE_DISTANCE = 90;
@@ -35,7 +36,7 @@ export function Sheet({ title, subtitle, onClose, hasList = false, children }: S
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) onClose();
-      else dragDistance.set(withTiming(0));
+      else dragDistance.set(withTiming(0, { duration: OVERLAY_ANIMATION_MS }));
     });
 
   return (

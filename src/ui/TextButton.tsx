@@ -7,6 +7,8 @@ interface TextButtonProps {
   onPress: () => void;
   textVariant?: 'label' | 'subheading';
   maxFontScale?: number;
+  /** False keeps the touch when a parent's gesture asks for it. */
+  isCancelable?: boolean;
 }
 
 export function TextButton({
@@ -14,10 +16,12 @@ export function TextButton({
   onPress,
   textVariant = 'label',
   maxFontScale,
+  isCancelable = true,
 }: TextButtonProps) {
   return (
     <Pressable
       role="button"
+      cancelable={isCancelable}
       onPress={onPress}
       className="min-h-11 min-w-11 shrink justify-center active:opacity-60"
     >

@@ -12,11 +12,10 @@ import { Input, type InputProps } from './Input';
 
 const COUNTER_THRESHOLD = 0.9;
 
-// Past the maximum height the text scrolls inside the input, which keeps the caret above the keyboard.
 const HEIGHT_CLASSES = {
   line: 'min-h-12',
-  paragraph: 'max-h-60 min-h-24 leading-6',
-  page: 'max-h-60 min-h-40 leading-6',
+  paragraph: 'min-h-24 leading-6',
+  page: 'min-h-40 leading-6',
 };
 
 interface TextFieldProps<Values extends FieldValues>
@@ -68,6 +67,8 @@ export function TextField<Values extends FieldValues>({
         onBlur={onBlur}
         isInvalid={error !== undefined}
         multiline={height !== 'line'}
+        // The input grows instead, and the form scrolls to keep the caret above the keyboard.
+        scrollEnabled={height === 'line' ? undefined : false}
         className={HEIGHT_CLASSES[height]}
         {...inputProps}
       />

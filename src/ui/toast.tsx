@@ -5,21 +5,17 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { useStrings } from '../i18n/I18nContext';
 import { Icon } from './Icon';
-import { useBottomPadding } from './Screen';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { floatingShadow } from './tokens';
+import { BOTTOM_ACTION_CLEARANCE, floatingShadow, OVERLAY_ANIMATION_MS } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
+import { useBottomPadding } from './useBottomPadding';
 
 const ICONS = { primary: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 const MAX_FONT_SCALE = 1.5;
-
-/** Keeps the toast above a screen's footer button or floating button. */
-const FOOTER_CLEARANCE = 76;
 
 interface ToastContent {
   title: string;
@@ -30,31 +26,16 @@ interface ToastContent {
 
 /** Shows nothing while the app is locked, because `ToastHost` is then unmounted. */
 export function showToast(content: ToastContent): void {
-  const needsMoreTime = content.action !== undefined || content.tone !== undefined;
+  const hasLongDuration = content.action !== undefined || content.tone !== undefined;
   Toast.show({
     type: 'message',
     props: content,
-    visibilityTime: needsMoreTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    visibilityTime: hasLongDuration ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
 }
 
 export function hideToast(): void {
   Toast.hide();
-}
-
-/** Returns a function that runs a write, and resolves false after showing "Could not save". */
-export function useTrySave() {
-  const { couldNotSave, nothingChanged } = useStrings().common;
-
-  return async function trySave(write: () => Promise<unknown>): Promise<boolean> {
-    try {
-      await write();
-      return true;
-    } catch {
-      showToast({ title: couldNotSave, detail: nothingChanged, tone: 'danger' });
-      return false;
-    }
-  };
 }
 
 function ToastCard({ title, detail, tone = 'primary', action }: ToastContent) {
@@ -88,6 +69,8 @@ function ToastCard({ title, detail, tone = 'primary', action }: ToastContent) {
           <TextButton
             label={action.label}
             textVariant="subheading"
+            // The toast's swipe gesture would take any tap that moves by more than 2 points.
+            isCancelable={false}
             maxFontScale={MAX_FONT_SCALE}
             onPress={() => {
               hideToast();
@@ -107,8 +90,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
-  const bottomOffset = useBottomPadding() + FOOTER_CLEARANCE;
-  const duration = useReducedMotion() ? 0 : 180;
+  const bottomOffset = useBottomPadding() + BOTTOM_ACTION_CLEARANCE;
+  const duration = useReducedMotion() ? 0 : OVERLAY_ANIMATION_MS;
 
   return (
     <Toast

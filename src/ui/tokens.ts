@@ -70,3 +70,8 @@ export const textStyles = {
 export const radii = { input: '14px', tile: '16px', card: '20px', sheet: '28px' };
 
 export const floatingShadow = '0px 6px 18px #00000038';
+
+export const OVERLAY_ANIMATION_MS = 180;
+
+/** The space above the bottom inset that a floating button or a footer's button occupies. */
+export const BOTTOM_ACTION_CLEARANCE = 76;

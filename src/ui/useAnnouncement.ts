@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { useDeviceServices } from '../device/DeviceServicesContext';
 
 /** Has the screen reader speak `message` whenever it appears or changes. */
 export function useAnnouncement(message: string | undefined): void {
+  const { announce } = useDeviceServices();
+
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    if (message) announce(message);
+  }, [announce, message]);
 }

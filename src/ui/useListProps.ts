@@ -1,4 +1,4 @@
-import { useBottomPadding } from './Screen';
+import { useBottomPadding } from './useBottomPadding';
 
 /** Returns the props that every `FlatList` shares: the gutter, and a bound on mounted rows. */
 export function useListProps(extraBottomPadding = 0) {

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 
-import { getKeys } from '../state/getKeys';
+import { getKeys } from '../utilities/getKeys';
 import { CardGroup } from './Card';
 import { Icon } from './Icon';
 import { usePresentOverlay } from './OverlayContext';

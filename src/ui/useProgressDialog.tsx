@@ -1,7 +1,11 @@
 import { useStrings } from '../i18n/I18nContext';
 import { createObservable, type Observable } from '../state/observable';
-import { createYieldingListener, type ProgressListener, yieldToEventLoop } from '../state/progress';
 import { useObservable } from '../state/useObservable';
+import {
+  createYieldingListener,
+  type ProgressListener,
+  yieldToEventLoop,
+} from '../utilities/progress';
 import { Dialog } from './Dialog';
 import { usePresentOverlay } from './OverlayContext';
 import { ProgressBar } from './Progress';

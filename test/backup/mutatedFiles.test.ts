@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 
-import { importBackup } from '../../src/backup/importBackup';
-import { InvalidBackupError } from '../../src/backup/readBackup';
+import { createImportSession } from '../../src/backup/importSession';
 import { createNote, createPatient } from '../factories';
 import { openSeededStores, readRecords } from '../testStores';
-import { readContent } from './backupFiles';
+import { createPickedFile, TODAY } from './backupFiles';
 import { mutatedFileArbitrary } from './mutations';
 
 const FILE_COUNT = Number(process.env.MUTATED_FILE_COUNT ?? 2000);
@@ -39,19 +38,23 @@ test(
   `each of ${FILE_COUNT} mutated files is imported whole, or rejected with a cause and no change`,
   async () => {
     const stores = await openSeededStores({ patients: [devicePatient], notes: [deviceNote] });
+    const importSession = createImportSession(stores.recordStore, stores.settingsStore);
     const outcomes = new Set();
 
     await fc.assert(
       fc.asyncProperty(mutatedFileArbitrary, async (bytes) => {
         stores.storage.operations.length = 0;
-        try {
-          await importBackup(stores.recordStore, await readContent(bytes), 'replace');
-        } catch (error) {
-          if (!(error instanceof InvalidBackupError)) throw error;
-          outcomes.add(error.rejectionCause.type);
+        await importSession.readFile(createPickedFile(bytes), TODAY);
+        const state = importSession.state.getSnapshot();
+        if (state.step === 'rejected') {
+          outcomes.add(state.cause.type);
+          // The session reports an unexpected exception as `unreadable`.
+          expect(state.cause.type).not.toBe('unreadable');
           expect(stores.storage.operations).toHaveLength(0);
           return;
         }
+
+        await importSession.applyBackup(state.backup, 'replace', () => {});
         outcomes.add('imported');
         expect(await readRecords(stores)).toEqual(getExpectedRecords(bytes));
       }),

@@ -13,14 +13,14 @@ export class FakeBackupFiles implements BackupFiles {
   private shareSheetClosed: Promise<void> = Promise.resolve();
 
   /** Keeps the next chooser open until the returned function is called with its file. */
-  holdChooser() {
+  deferChooser() {
     let closeChooser;
     this.fileToPick = new Promise((resolve) => (closeChooser = resolve));
     return closeChooser;
   }
 
   /** Keeps the next share sheet open until the returned function is called. */
-  holdShareSheet() {
+  deferShareSheet() {
     let closeShareSheet;
     this.shareSheetClosed = new Promise((resolve) => (closeShareSheet = resolve));
     return closeShareSheet;

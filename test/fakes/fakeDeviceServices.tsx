@@ -31,7 +31,7 @@ class FakeAuthenticator implements Authenticator {
   }
 
   /** Keeps the next prompt open until the returned function is called with its result. */
-  holdPrompt() {
+  deferPrompt() {
     let closePrompt;
     this.result = new Promise((resolve) => (closePrompt = resolve));
     return closePrompt;
@@ -82,6 +82,7 @@ export function createFakeDeviceServices({
     ScreenProtection: () => <View testID="screen-protection" />,
     DatePicker: FakeDatePicker,
     setAppearance: jest.fn(),
+    announce: jest.fn(),
     moveAccessibilityFocus: jest.fn(),
     getLocale: () => locale,
     generateId,

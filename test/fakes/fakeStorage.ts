@@ -13,6 +13,8 @@ export class FakeStorage implements Storage {
   rejectsWrites = false;
   /** Fails each operation for which it returns true. */
   shouldFail: (operation: StorageOperation) => boolean = () => false;
+  /** Called before each operation. */
+  onOperation: (operation: StorageOperation) => void = () => {};
   private remainingOperationCount = Infinity;
 
   constructor(readonly values = new Map<string, string>()) {}
@@ -65,6 +67,7 @@ export class FakeStorage implements Storage {
   protected beginOperation(operation: StorageOperation) {
     if (this.remainingOperationCount-- <= 0) throw new Error('The process has stopped');
     if (this.rejectsWrites && operation.type === 'write') throw new Error('The disk is full');
+    this.onOperation(operation);
     if (this.shouldFail(operation)) throw new Error(`Injected ${operation.type} failure`);
     this.operations.push(operation);
   }

@@ -1,5 +1,5 @@
-import { createNote, createPatient } from '../factories';
-import { createNoteFields, openSeededStores, readRecords, restartStores } from '../testStores';
+import { createNote, createNoteFields, createPatient } from '../factories';
+import { openSeededStores, readRecords, restartStores } from '../testStores';
 
 function createRecords(patientCount, text) {
   const patients = Array.from({ length: patientCount }, () => createPatient());

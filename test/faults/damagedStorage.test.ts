@@ -1,12 +1,16 @@
 import { writeBackup } from '../../src/backup/writeBackup';
 import { getNotePartitionName, getPatientPartitionName } from '../../src/records/partitions';
 import { toRecordSource } from '../../src/records/recordSet';
-import { createNote, createPatient, generateId } from '../factories';
-import { FakeIosStorage } from '../fakes/fakeIosStorage';
 import {
+  createNote,
   createNoteDraft,
+  createPatient,
   createPatientDraft,
   createPatientFields,
+  generateId,
+} from '../factories';
+import { FakeIosStorage } from '../fakes/fakeIosStorage';
+import {
   getStoredKeys,
   openSeededStores,
   openTestStores,

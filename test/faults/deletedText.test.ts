@@ -1,28 +1,30 @@
-import { createNote, createPatient } from '../factories';
-import { createPatientInSamePartitions } from '../partitionCollision';
 import {
+  createNote,
   createNoteDraft,
   createNoteFields,
+  createPatient,
   createPatientDraft,
-  getStoredText,
-  openSeededStores,
-  restartStores,
-} from '../testStores';
+} from '../factories';
+import { createPatientInSamePartitions } from '../partitionCollision';
+import { getStoredText, openSeededStores, restartStores } from '../testStores';
 import { PLATFORMS } from './platforms';
 
 const patient = createPatient({ name: 'SECRET name', clinicalSummary: 'SECRET summary' });
 const patientId = patient.id;
-const neighbor = createPatientInSamePartitions(patient);
+const samePartitionPatient = createPatientInSamePartitions(patient);
 const notes = [
   createNote({ patientId, text: 'SECRET note' }),
-  createNote({ patientId: neighbor.id }),
+  createNote({ patientId: samePartitionPatient.id }),
 ];
 
 describe.each(PLATFORMS)('on %s', (_platform, Storage) => {
   let stores;
 
   beforeEach(async () => {
-    stores = await openSeededStores({ patients: [patient, neighbor], notes }, new Storage());
+    stores = await openSeededStores(
+      { patients: [patient, samePartitionPatient], notes },
+      new Storage(),
+    );
     const { draftStore, recordStore } = stores;
     await recordStore.editPatient(patientId, { diagnosis: 'SECRET diagnosis' });
     draftStore.putDraft(createNoteDraft({ patientId, values: { text: 'SECRET draft' } }));
@@ -65,7 +67,7 @@ describe.each(PLATFORMS)('on %s', (_platform, Storage) => {
     await stores.recordStore.deletePatient(patientId);
     const { recordStore, storage } = await restartStores(stores);
 
-    await recordStore.editPatient(neighbor.id, { name: 'Bell' });
+    await recordStore.editPatient(samePartitionPatient.id, { name: 'Bell' });
 
     expect(getStoredText(storage)).not.toContain('SECRET');
   });

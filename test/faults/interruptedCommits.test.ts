@@ -1,21 +1,20 @@
-import { createNote, createPatient, generateId } from '../factories';
-import { FakeIosStorage } from '../fakes/fakeIosStorage';
-import { createPatientInSamePartitions } from '../partitionCollision';
 import {
+  createNote,
   createNoteDraft,
   createNoteFields,
+  createPatient,
   createPatientFields,
-  openSeededStores,
-  openTestStores,
-  readRecords,
-  restartStores,
-} from '../testStores';
+  generateId,
+} from '../factories';
+import { FakeIosStorage } from '../fakes/fakeIosStorage';
+import { createPatientInSamePartitions } from '../partitionCollision';
+import { openSeededStores, openTestStores, readRecords, restartStores } from '../testStores';
 import { PLATFORMS } from './platforms';
 
 const patients = [1, 2, 3].map(() => createPatient({ nextFollowUp: '2027-01-12' }));
 const patientId = patients[0].id;
 // Deleting the first patient then rewrites both partitions instead of dropping them.
-const neighbor = createPatientInSamePartitions(patients[0]);
+const samePartitionPatient = createPatientInSamePartitions(patients[0]);
 // These fill two chunks.
 const notes = Array.from({ length: 60 }, () => createNote({ patientId, text: 'a'.repeat(5000) }));
 const draft = createNoteDraft({ patientId });
@@ -26,8 +25,8 @@ const backup = { patients: [newPatient], notes: [createNote({ patientId: newPati
 async function openPopulatedStores(storage) {
   const stores = await openSeededStores(
     {
-      patients: [...patients, neighbor],
-      notes: [...notes, createNote({ patientId: neighbor.id })],
+      patients: [...patients, samePartitionPatient],
+      notes: [...notes, createNote({ patientId: samePartitionPatient.id })],
     },
     storage,
   );

@@ -3,9 +3,9 @@ import type { Draft } from '../../src/drafts/draft';
 import type { RecordSet } from '../../src/records/recordSet';
 import type { FollowUpChange } from '../../src/records/undo';
 import type { Stores } from '../../src/shell/openStores';
-import { createNoteDraft, createPatientDraft, createPatientFields } from '../testStores';
-import * as models from './model';
+import { createNoteDraft, createPatientDraft, createPatientFields } from '../factories';
 import type { Model, UndoRecord } from './model';
+import * as models from './model';
 
 /** Random arguments, of which each operation takes what it needs. */
 export interface OperationInput {

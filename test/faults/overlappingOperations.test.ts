@@ -1,11 +1,9 @@
 import { importBackup } from '../../src/backup/importBackup';
 import { readRecordSet } from '../../src/records/recordSet';
-import { yieldToEventLoop } from '../../src/state/progress';
-import { createNote, createPatient } from '../factories';
+import { yieldToEventLoop } from '../../src/utilities/progress';
+import { createNote, createNoteDraft, createNoteFields, createPatient } from '../factories';
 import { createPatientInSamePartitions } from '../partitionCollision';
 import {
-  createNoteDraft,
-  createNoteFields,
   getStoredText,
   openSeededStores,
   readRecords,
@@ -15,8 +13,8 @@ import {
 
 const patient = createPatient();
 const patientId = patient.id;
-const neighbor = createPatientInSamePartitions(patient);
-const patients = [patient, neighbor, createPatient(), createPatient()];
+const samePartitionPatient = createPatientInSamePartitions(patient);
+const patients = [patient, samePartitionPatient, createPatient(), createPatient()];
 const notes = patients.map(({ id }) => createNote({ patientId: id }));
 const newNote = createNoteFields({ patientId, text: 'Saved meanwhile' });
 const importedNote = createNote({ patientId, text: 'Imported' });
@@ -36,9 +34,8 @@ async function overlapAtEachOperation(action, interruption) {
     const stores = await openSeededStores(records);
     let operationIndex = 0;
     let pendingInterruption;
-    stores.storage.shouldFail = () => {
+    stores.storage.onOperation = () => {
       if (operationIndex++ === interruptedIndex) pendingInterruption = interruption(stores);
-      return false;
     };
     const result = await action(stores);
     await pendingInterruption;
@@ -76,7 +73,7 @@ test.each(['merge', 'replace'])('a save during a %s import is stored after it', 
 });
 
 test('two overlapping saves to one partition are both stored', async () => {
-  const neighborNote = createNoteFields({ patientId: neighbor.id, text: 'Neighbor' });
+  const neighborNote = createNoteFields({ patientId: samePartitionPatient.id, text: 'Neighbor' });
 
   const runs = await overlapAtEachOperation(saveNewNote, ({ recordStore }) =>
     recordStore.saveNote(neighborNote),
@@ -127,7 +124,7 @@ test('a draft written during the delete of its patient is not stored', async () 
 });
 
 test("a draft written during another patient's delete is stored", async () => {
-  const draft = createNoteDraft({ patientId: neighbor.id });
+  const draft = createNoteDraft({ patientId: samePartitionPatient.id });
 
   const runs = await overlapAtEachOperation(
     ({ recordStore }) => recordStore.deletePatient(patientId),

@@ -12,7 +12,7 @@ import {
   pickDate,
   searchFor,
   selectChip,
-  spendTimeInBackground,
+  advanceTimeInBackground,
   tap,
 } from './userActions';
 
@@ -28,13 +28,13 @@ async function deletePatient(name) {
   await tap('Delete');
 }
 
-async function openBackup() {
+async function openBackupFromSettings() {
   await tap('Settings');
   await tap(/^Backup,/);
 }
 
-async function exportBackup(device) {
-  await openBackup();
+async function exportBackupFromSettings(device) {
+  await openBackupFromSettings();
   await tap(/^Export,/);
   await tap('Create backup file');
   await tap('Back');
@@ -42,9 +42,9 @@ async function exportBackup(device) {
   return device.backupFiles.sharedFiles[0].text;
 }
 
-async function chooseBackup(device, text) {
+async function chooseBackupFromSettings(device, text) {
   device.backupFiles.fileToPick = createPickedFile(text);
-  await openBackup();
+  await openBackupFromSettings();
   await tap(/^Import,/);
 }
 
@@ -161,17 +161,17 @@ test('9. a deleted patient leaves the list, and their notes leave the next expor
   await deletePatient('Bell');
 
   expect(getListedNames()).toEqual(['Chen']);
-  expect(JSON.parse(await exportBackup(device)).notes).toEqual([]);
+  expect(JSON.parse(await exportBackupFromSettings(device)).notes).toEqual([]);
 });
 
 test('10. Replace all restores exported patients and notes with identical fields', async () => {
   const patients = ['Abe', 'Bell', 'Chen'].map((name) => createPatient({ name }));
   const notes = patients.map((patient) => createNote({ patientId: patient.id }));
   const device = await launchApp({ patients, notes });
-  const backupText = await exportBackup(device);
+  const backupText = await exportBackupFromSettings(device);
   for (const { name } of patients) await deletePatient(name);
 
-  await chooseBackup(device, backupText);
+  await chooseBackupFromSettings(device, backupText);
   await tap(/^Replace all/, 'radio');
   await tap('Replace all');
   await tap('Replace all');
@@ -184,7 +184,7 @@ test('11. a JSON file without a format is rejected and changes nothing', async (
   const patients = [createPatient()];
   const device = await launchApp({ patients });
 
-  await chooseBackup(device, '{"schemaVersion":1,"patients":[],"notes":[]}');
+  await chooseBackupFromSettings(device, '{"schemaVersion":1,"patients":[],"notes":[]}');
 
   expect(screen.getByText('Backup file is not valid')).toBeVisible();
   expect(await readStoredRecords(device)).toEqual({ patients, notes: [] });
@@ -196,7 +196,7 @@ test('12. the lock appears after 60 s away, survives a cancel, and opens the lis
   await tap(/^App lock/, 'switch');
 
   device.authenticator.result = 'cancelled';
-  await spendTimeInBackground(device, 61_000);
+  await advanceTimeInBackground(device, 61_000);
   expect(screen.getByText('Revisit is locked')).toBeVisible();
 
   device.authenticator.result = 'success';

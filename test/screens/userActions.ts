@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import type { FakeDeviceServices } from '../fakes/fakeDeviceServices';
+import type { AppLifecycleState } from '../../src/device/deviceServices';
 
 type Name = string | RegExp;
 
@@ -17,7 +18,7 @@ export async function tap(name: Name, role = 'button') {
 }
 
 export function selectChip(label: string) {
-  return tap(new RegExp(`^${label},`), 'tab');
+  return tap(new RegExp(`^${label},`), 'radio');
 }
 
 export function openPatient(name: string) {
@@ -40,12 +41,10 @@ export async function pickDate(date: string) {
   await advanceTime();
 }
 
-export async function spendTimeInBackground(device: FakeDeviceServices, milliseconds: number) {
-  act(() => device.appLifecycle.setState('background'));
-  await advanceTime();
+export async function advanceTimeInBackground(device: FakeDeviceServices, milliseconds: number) {
+  await setLifecycleState(device, 'background');
   device.clock.advance(milliseconds);
-  act(() => device.appLifecycle.setState('active'));
-  await advanceTime();
+  await setLifecycleState(device, 'active');
 }
 
 /** Returns the names in the visible patient rows, in order. */
@@ -53,4 +52,9 @@ export function getListedNames() {
   return screen
     .queryAllByRole('button', { name: /, (Active|Due soon|Overdue|Completed), / })
     .map((row) => row.props.accessibilityLabel.split(', ')[0]);
+}
+
+export async function setLifecycleState(device: FakeDeviceServices, state: AppLifecycleState) {
+  act(() => device.appLifecycle.setState(state));
+  await advanceTime();
 }

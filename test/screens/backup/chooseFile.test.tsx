@@ -3,8 +3,8 @@ import { act, screen } from 'expo-router/testing-library';
 import { createPickedFile } from '../../backup/backupFiles';
 import { createNote, createPatient } from '../../factories';
 import { launchApp } from '../launchApp';
-import { getMountedHeadings } from '../lock/lockActions';
 import { pauseStorage } from '../storedData';
+import { getMountedHeadings } from '../treeQueries';
 import { advanceTime, tap } from '../userActions';
 import { chooseBackup, createBackupFile, openBackup } from './backupActions';
 

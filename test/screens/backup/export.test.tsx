@@ -1,13 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/dates/calendarDate';
 import { createNote, createPatient } from '../../factories';
 import { launchApp, restartApp } from '../launchApp';
-import { setLifecycleState } from '../lock/lockActions';
 import { pauseStorage } from '../storedData';
-import { advanceTime, spendTimeInBackground, tap } from '../userActions';
+import { advanceTime, advanceTimeInBackground, setLifecycleState, tap } from '../userActions';
 import { exportBackup, openBackup } from './backupActions';
 
-const DAY_MS = 86_400_000;
 const SAVED_QUESTION = 'Did you save the file somewhere safe?';
 const patients = [createPatient({ name: 'Bell' }), createPatient({ name: 'Chen' })];
 const notes = [createNote({ patientId: patients[0].id })];
@@ -111,7 +110,7 @@ describe('on a full disk', () => {
 describe('over the import size limit', () => {
   beforeEach(async () => {
     device.backupFiles.extraByteCount = 200_000_000;
-    device.backupFiles.holdShareSheet();
+    device.backupFiles.deferShareSheet();
     await exportBackup();
   });
 
@@ -129,7 +128,7 @@ describe('over the import size limit', () => {
 
 describe('the question whether the file was saved', () => {
   test('waits until the share sheet closes', async () => {
-    const closeShareSheet = device.backupFiles.holdShareSheet();
+    const closeShareSheet = device.backupFiles.deferShareSheet();
     await exportBackup();
     expect(screen.queryByText(SAVED_QUESTION)).toBeNull();
 
@@ -171,7 +170,7 @@ test('the status gives the age of the last export, and reports later changes', a
   await tap(/^Bell,/);
   await tap('Mark completed');
 
-  await spendTimeInBackground(device, 3 * DAY_MS);
+  await advanceTimeInBackground(device, 3 * MILLISECONDS_PER_DAY);
   await openBackup();
 
   expect(screen.getByText('Last export 3 days ago. You have made changes since.')).toBeVisible();

@@ -165,7 +165,7 @@ test('the list is on All with an empty search after an import', async () => {
 
   await confirmImport('Merge');
 
-  expect(screen.getByRole('tab', { name: /^All,/ })).toBeSelected();
+  expect(screen.getByRole('radio', { name: /^All,/ })).toBeChecked();
   expect(screen.getByLabelText('Search patients')).toHaveDisplayValue('');
 });
 

@@ -1,28 +1,28 @@
 import { screen } from 'expo-router/testing-library';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/dates/calendarDate';
 import { createPatient } from '../../factories';
 import { launchApp, restartApp } from '../launchApp';
-import { spendTimeInBackground, tap } from '../userActions';
+import { advanceTimeInBackground, tap } from '../userActions';
 import { exportBackup } from './backupActions';
 
-const DAY_MS = 86_400_000;
 let device;
 
 const queryReminder = () => screen.queryByText(/^Some changes have had no backup/);
-const spendDays = (dayCount) => spendTimeInBackground(device, dayCount * DAY_MS);
+const advanceDays = (dayCount) => advanceTimeInBackground(device, dayCount * MILLISECONDS_PER_DAY);
 
 beforeEach(async () => {
   device = await launchApp({ patients: [createPatient()] });
 });
 
 test('the reminder is absent after 6 days without a backup', async () => {
-  await spendDays(6);
+  await advanceDays(6);
 
   expect(queryReminder()).toBeNull();
 });
 
 describe('after 7 days without a backup', () => {
-  beforeEach(() => spendDays(7));
+  beforeEach(() => advanceDays(7));
 
   test('the reminder appears', () => {
     expect(queryReminder()).toBeVisible();
@@ -32,7 +32,7 @@ describe('after 7 days without a backup', () => {
     await tap('Later');
 
     device = await restartApp(device);
-    await spendDays(6);
+    await advanceDays(6);
 
     expect(queryReminder()).toBeNull();
   });
@@ -40,7 +40,7 @@ describe('after 7 days without a backup', () => {
   test('it returns 7 days after Later', async () => {
     await tap('Later');
 
-    await spendDays(7);
+    await advanceDays(7);
 
     expect(queryReminder()).toBeVisible();
   });
@@ -51,7 +51,7 @@ describe('after 7 days without a backup', () => {
     await tap('Yes, it is saved');
     await tap('Back');
 
-    await spendDays(30);
+    await advanceDays(30);
 
     expect(queryReminder()).toBeNull();
   });

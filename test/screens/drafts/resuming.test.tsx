@@ -1,21 +1,21 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { MILLISECONDS_PER_DAY } from '../../../src/dates/calendarDate';
 import { getStoredText } from '../../testStores';
 import { restartApp } from '../launchApp';
 import { openAddForm, openEditForm, openNewNote } from '../openScreens';
 import { readFirstPatient, readStoredRecords } from '../storedData';
 import {
   advanceTime,
+  advanceTimeInBackground,
   enterText,
   openPatient,
   searchFor,
-  spendTimeInBackground,
   tap,
 } from '../userActions';
 import { EDITORS } from './editors';
 
 const THREE_MINUTES_MS = 180_000;
-const ONE_DAY_MS = 86_400_000;
 const WITH_LOCK = { settings: { appLockEnabled: true } };
 
 /** Kills the process once the typed text has been stored, and launches again. */
@@ -29,7 +29,7 @@ describe('the lock', () => {
     const { device } = await openNewNote({}, WITH_LOCK);
     const text = ' Long note 🙂\n'.repeat(300);
     await enterText('Note', text);
-    await spendTimeInBackground(device, THREE_MINUTES_MS);
+    await advanceTimeInBackground(device, THREE_MINUTES_MS);
 
     await tap('Resume');
 
@@ -40,7 +40,7 @@ describe('the lock', () => {
     const { device } = await openEditForm({}, WITH_LOCK);
     device.storage.rejectsWrites = true;
     await enterText('Diagnosis', 'Typed');
-    await spendTimeInBackground(device, THREE_MINUTES_MS);
+    await advanceTimeInBackground(device, THREE_MINUTES_MS);
 
     await tap('Resume');
 
@@ -98,7 +98,7 @@ describe('midnight', () => {
   test('a note that stays open keeps its visit date', async () => {
     const { device } = await openNewNote();
     await enterText('Note', 'Typed');
-    await spendTimeInBackground(device, ONE_DAY_MS);
+    await advanceTimeInBackground(device, MILLISECONDS_PER_DAY);
 
     await tap('Save');
 
@@ -109,7 +109,7 @@ describe('midnight', () => {
     const { device } = await openNewNote({}, WITH_LOCK);
     await enterText('Note', 'Typed');
     await tap('1 wk', 'radio');
-    await spendTimeInBackground(device, ONE_DAY_MS);
+    await advanceTimeInBackground(device, MILLISECONDS_PER_DAY);
 
     await tap('Resume');
     await tap('Save');
@@ -154,13 +154,20 @@ describe('an unfinished note', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
-  test('saving it opens the patient, above a list without the notice', async () => {
+  test('saving it opens the patient', async () => {
     await tap('Resume');
 
     await tap('Save');
+
     expect(screen.getByRole('button', { name: 'Tue 12 Jan, Typed' })).toBeVisible();
+  });
+
+  test('saving it removes the notice from the list', async () => {
+    await tap('Resume');
+    await tap('Save');
 
     await tap('Back');
+
     expect(screen.getByRole('heading', { name: 'Patients' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
   });

@@ -80,7 +80,7 @@ test('Undo still works after going back to the list', async () => {
 
   await tap('Undo');
 
-  expect(screen.getByRole('tab', { name: 'Active, 1' })).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Active, 1' })).toBeVisible();
 });
 
 test('opening an editor withdraws Undo, so it cannot change the record under the form', async () => {

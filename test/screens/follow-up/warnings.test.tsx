@@ -84,7 +84,7 @@ describe('one notice at a time', () => {
 });
 
 describe('seen, not rebooked', () => {
-  const WARNING = 'Not rebooked: the follow-up is still Tue 12 Jan.';
+  const WARNING = 'Not rebooked: Tue 12 Jan is still the follow-up date.';
   const dueToday = { nextFollowUp: '2027-01-12' };
 
   test('the note editor warns until a later date is chosen', async () => {

@@ -10,15 +10,16 @@ import {
   openBackup,
 } from '../backup/backupActions';
 import { pauseStorage, readStoredRecords } from '../storedData';
-import { advanceTime, enterText, getListedNames, openPatient, tap } from '../userActions';
+import { getMountedHeadings, serializeTree } from '../treeQueries';
 import {
-  getMountedHeadings,
-  launchUnlocked,
-  lockApp,
-  serializeTree,
+  advanceTime,
+  enterText,
+  getListedNames,
+  openPatient,
   setLifecycleState,
-  unlockApp,
-} from './lockActions';
+  tap,
+} from '../userActions';
+import { launchUnlocked, lockApp, unlockApp } from './lockActions';
 
 const patient = createPatient({ name: 'Bell' });
 const note = createNote({ patientId: patient.id, text: 'Old text' });
@@ -111,7 +112,7 @@ describe('an export', () => {
   });
 
   test('whose share sheet closes while locked is still asked about', async () => {
-    const closeShareSheet = device.backupFiles.holdShareSheet();
+    const closeShareSheet = device.backupFiles.deferShareSheet();
     await resumeStorage();
     await lockApp(device);
     closeShareSheet();
@@ -128,7 +129,7 @@ describe('a lock behind the file chooser', () => {
   let chooseFile;
 
   beforeEach(async () => {
-    const closeChooser = device.backupFiles.holdChooser();
+    const closeChooser = device.backupFiles.deferChooser();
     chooseFile = () => {
       closeChooser(createBackupFile({ patients: [importedPatient] }));
       return advanceTime();

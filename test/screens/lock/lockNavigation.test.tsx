@@ -5,15 +5,9 @@ import { BackHandler } from 'react-native';
 import { routes } from '../../../src/ui/routes';
 import { createPatient } from '../../factories';
 import { launchOnDevice } from '../launchApp';
+import { getMountedHeadings, serializeTree } from '../treeQueries';
 import { advanceTime, openPatient, tap } from '../userActions';
-import {
-  createLockedDevice,
-  getMountedHeadings,
-  launchUnlocked,
-  lockApp,
-  serializeTree,
-  unlockApp,
-} from './lockActions';
+import { createLockedDevice, launchUnlocked, lockApp, unlockApp } from './lockActions';
 
 const patient = createPatient({ name: 'Bell' });
 const patientPath = routes.patient(patient.id);

@@ -4,14 +4,9 @@ import { act, screen } from 'expo-router/testing-library';
 import { routes } from '../../../src/ui/routes';
 import { createNote, createPatient } from '../../factories';
 import { chooseBackup } from '../backup/backupActions';
+import { getMountedHeadings, serializeTree } from '../treeQueries';
 import { advanceTime, enterText, searchFor, tap } from '../userActions';
-import {
-  getMountedHeadings,
-  launchUnlocked,
-  lockApp,
-  serializeTree,
-  unlockApp,
-} from './lockActions';
+import { launchUnlocked, lockApp, unlockApp } from './lockActions';
 
 const patient = createPatient({
   name: 'Secret name',

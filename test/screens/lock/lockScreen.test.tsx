@@ -3,14 +3,14 @@ import { Platform } from 'react-native';
 
 import { createPatient } from '../../factories';
 import { launchApp, launchOnDevice, restartApp } from '../launchApp';
-import { advanceTime, getListedNames, spendTimeInBackground, tap } from '../userActions';
 import {
-  createLockedDevice,
-  launchUnlocked,
-  lockApp,
+  advanceTime,
+  advanceTimeInBackground,
+  getListedNames,
   setLifecycleState,
-  unlockApp,
-} from './lockActions';
+  tap,
+} from '../userActions';
+import { createLockedDevice, launchUnlocked, lockApp, unlockApp } from './lockActions';
 
 const patients = [createPatient({ name: 'Bell' })];
 const PROMPT_LIFECYCLE_STATE = Platform.OS === 'ios' ? 'inactive' : 'background';
@@ -74,13 +74,13 @@ describe('the timeout', () => {
   });
 
   test('59 s in the background keep the current screen', async () => {
-    await spendTimeInBackground(device, 59_000);
+    await advanceTimeInBackground(device, 59_000);
 
     expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
   });
 
   test('60 s in the background lock', async () => {
-    await spendTimeInBackground(device, 60_000);
+    await advanceTimeInBackground(device, 60_000);
 
     expect(screen.getByText('Revisit is locked')).toBeVisible();
   });
@@ -99,7 +99,7 @@ describe('the prompt', () => {
     'does not reopen after its own app-state changes and the result "%s"',
     async (result) => {
       const device = await createLockedDevice();
-      const closePrompt = device.authenticator.holdPrompt();
+      const closePrompt = device.authenticator.deferPrompt();
       await launchOnDevice(device);
 
       await setLifecycleState(device, PROMPT_LIFECYCLE_STATE);
@@ -114,7 +114,7 @@ describe('the prompt', () => {
 
   test('opens the list after it was open for 90 s', async () => {
     const device = await createLockedDevice({ patients });
-    const closePrompt = device.authenticator.holdPrompt();
+    const closePrompt = device.authenticator.deferPrompt();
     await launchOnDevice(device);
 
     await setLifecycleState(device, PROMPT_LIFECYCLE_STATE);
@@ -195,7 +195,7 @@ describe('the app switcher', () => {
   });
 
   test('loses its cover on return', async () => {
-    await spendTimeInBackground(await launchUnlocked(), 1000);
+    await advanceTimeInBackground(await launchUnlocked(), 1000);
 
     expect(screen.queryByTestId('app-switcher-cover')).toBeNull();
   });
@@ -208,7 +208,7 @@ describe('the app switcher', () => {
 
   test('shows a cover when the unlock succeeds outside the foreground', async () => {
     const device = await createLockedDevice();
-    const closePrompt = device.authenticator.holdPrompt();
+    const closePrompt = device.authenticator.deferPrompt();
     await launchOnDevice(device);
     await setLifecycleState(device, PROMPT_LIFECYCLE_STATE);
 

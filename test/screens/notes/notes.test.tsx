@@ -116,7 +116,7 @@ describe('a new note', () => {
 });
 
 describe('"Set next follow-up to"', () => {
-  test('starts empty, and then leaves the patient alone', async () => {
+  test('starts empty, and then leaves the patient unchanged', async () => {
     const { device, patient } = await openNewNote({ nextFollowUp: '2027-01-19' });
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
     await enterText('Note', 'Stable');
@@ -187,7 +187,7 @@ describe('an existing note', () => {
     ]);
   });
 
-  test('Save without changes leaves the note alone', async () => {
+  test('Save without changes leaves the note unchanged', async () => {
     const { device, notes } = await openNote();
     await tap('Edit');
 
@@ -214,7 +214,7 @@ describe('an existing note', () => {
     expect((await readStoredRecords(device)).notes).toEqual(notes);
   });
 
-  test('deleting it leaves the patient’s dates alone', async () => {
+  test('deleting it leaves the patient’s dates unchanged', async () => {
     const { device, patient } = await openNote({}, { nextFollowUp: '2027-01-19' });
     await tap('Delete note');
 

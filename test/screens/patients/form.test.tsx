@@ -94,7 +94,7 @@ describe('editing a patient', () => {
     expect(screen.getByRole('heading', { name: 'Bell-Chen' })).toBeVisible();
   });
 
-  test('Save without changes leaves the record alone', async () => {
+  test('Save without changes leaves the record unchanged', async () => {
     const { device, patient } = await openEditForm({ diagnosis: ' Gout ', ageYears: 58 });
 
     await tap('Save');

@@ -15,7 +15,7 @@ const PATIENTS = [
   { name: 'Yesterday', nextFollowUp: '2027-01-11' },
 ];
 
-const getSelectedChip = () => screen.getByRole('tab', { selected: true });
+const getSelectedChip = () => screen.getByRole('radio', { checked: true });
 
 describe('chips', () => {
   test.each([
@@ -35,7 +35,7 @@ describe('chips', () => {
   test('each chip shows its count', async () => {
     await launchWithPatients(...PATIENTS);
 
-    expect(screen.getAllByRole('tab').map((chip) => chip.props.accessibilityLabel)).toEqual([
+    expect(screen.getAllByRole('radio').map((chip) => chip.props.accessibilityLabel)).toEqual([
       'All, 6',
       'Active, 5',
       'Upcoming, 2',

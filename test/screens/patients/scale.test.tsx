@@ -49,7 +49,7 @@ describe('mounted rows', () => {
 
     await layOutList(10_000);
 
-    expect(screen.getByRole('tab', { name: 'All, 10,000' })).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'All, 10,000' })).toBeVisible();
     expectOneWindow(getListedNames().length);
   });
 

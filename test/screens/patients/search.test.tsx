@@ -58,7 +58,7 @@ test('chip counts follow the search text', async () => {
 
   await searchFor('gout');
 
-  expect(screen.getAllByRole('tab').map((chip) => chip.props.accessibilityLabel)).toEqual([
+  expect(screen.getAllByRole('radio').map((chip) => chip.props.accessibilityLabel)).toEqual([
     'All, 2',
     'Active, 1',
     'Upcoming, 0',
@@ -75,7 +75,7 @@ test('Clear filters empties the search and selects All', async () => {
   await tap('Clear filters');
 
   expect(screen.getByLabelText('Search patients')).toHaveDisplayValue('');
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('All, 3');
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('All, 3');
 });
 
 test('a search that found the last deleted patient does not hide the next new one', async () => {

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { createPatient } from '../../factories';
 import { createFakeDeviceServices } from '../../fakes/fakeDeviceServices';
 import { createDevice, launchOnDevice } from '../launchApp';
-import { advanceTime, spendTimeInBackground } from '../userActions';
+import { advanceTime, advanceTimeInBackground } from '../userActions';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -48,16 +48,16 @@ test.each([
 test('today is recomputed on return to the foreground', async () => {
   const device = await launchAt('2027-01-12T10:00:00Z', 'Europe/London', '2027-01-12');
 
-  await spendTimeInBackground(device, 24 * HOUR_MS);
+  await advanceTimeInBackground(device, 24 * HOUR_MS);
 
-  expect(screen.getByRole('tab', { name: 'Overdue, 1' })).toBeVisible();
+  expect(screen.getByRole('radio', { name: 'Overdue, 1' })).toBeVisible();
 });
 
 test('today follows a time zone that changed in the background', async () => {
   const device = await launchAt('2027-01-12T20:00:00Z', 'Europe/London', null);
   device.clock.timeZone = 'Asia/Tokyo';
 
-  await spendTimeInBackground(device, 0);
+  await advanceTimeInBackground(device, 0);
 
   expect(screen.getByText('Wednesday 13 January')).toBeVisible();
 });
@@ -75,7 +75,7 @@ test('a date loses its year when that year begins', async () => {
   const device = await launchAt('2026-12-31T23:00:00Z', 'Europe/London', '2027-01-20');
   expect(screen.getByText(/^Wed,? 20 Jan 2027$/)).toBeVisible();
 
-  await spendTimeInBackground(device, 2 * HOUR_MS);
+  await advanceTimeInBackground(device, 2 * HOUR_MS);
 
   expect(screen.getByText('Wed 20 Jan')).toBeVisible();
 });

@@ -6,9 +6,10 @@ import { createNote, createPatient } from '../../factories';
 import { getStoredKeys } from '../../testStores';
 import { confirmImport, createBackupFile, exportBackup, openBackup } from '../backup/backupActions';
 import { createDevice, launchOnDevice, restartApp } from '../launchApp';
-import { getMountedHeadings, lockApp, serializeTree, unlockApp } from '../lock/lockActions';
+import { lockApp, unlockApp } from '../lock/lockActions';
 import { pauseStorage, readStoredRecords } from '../storedData';
-import { getListedNames, openPatient, spendTimeInBackground, tap } from '../userActions';
+import { getMountedHeadings, serializeTree } from '../treeQueries';
+import { advanceTimeInBackground, getListedNames, openPatient, tap } from '../userActions';
 
 const RECOVERY_TITLE = 'Some data cannot be read';
 const IMPORT_OFFER_TITLE = 'Restore the rest from a backup?';
@@ -89,7 +90,7 @@ describe('with one patient unreadable', () => {
 
   test('nothing is written or removed before the user keeps the records', async () => {
     await exportRecords();
-    await spendTimeInBackground(device, 1000);
+    await advanceTimeInBackground(device, 1000);
     await tap('Keep readable records');
     await tap('Cancel');
 

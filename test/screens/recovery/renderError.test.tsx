@@ -2,12 +2,8 @@ import { screen } from 'expo-router/testing-library';
 
 import { createPatient } from '../../factories';
 import { launchOnDevice } from '../launchApp';
-import {
-  createLockedDevice,
-  getMountedHeadings,
-  lockApp,
-  serializeTree,
-} from '../lock/lockActions';
+import { createLockedDevice, lockApp } from '../lock/lockActions';
+import { getMountedHeadings, serializeTree } from '../treeQueries';
 import { getListedNames, openPatient, tap } from '../userActions';
 
 let device;

@@ -51,12 +51,19 @@ describe('the month grid', () => {
     expect(getListedNames()).toEqual(['Diaz']);
   });
 
-  test('a day without patients says so, and cannot be moved', async () => {
+  test('a day without patients says so', async () => {
     await openSchedule();
 
     await tapDay('Wednesday 13 January');
 
     expect(screen.getByText('Nobody is due on this day.')).toBeVisible();
+  });
+
+  test('a day without patients cannot be moved', async () => {
+    await openSchedule();
+
+    await tapDay('Wednesday 13 January');
+
     expect(screen.queryByRole('button', { name: 'Move this day' })).toBeNull();
   });
 
@@ -127,13 +134,21 @@ describe('Move this day', () => {
     expect(screen.getByText(/That day has passed, so they will be overdue\.$/)).toBeOnTheScreen();
   });
 
-  test('only the day’s active patients move, in one commit', async () => {
+  test('the move is one commit', async () => {
     await tap('Next month');
     await tapDay('Monday 1 February');
 
     await tap('Move');
 
     expect(getAccessedKeys(device, 'write', 'manifest')).toHaveLength(1);
+  });
+
+  test('only the day’s active patients move', async () => {
+    await tap('Next month');
+    await tapDay('Monday 1 February');
+
+    await tap('Move');
+
     expect(await readStoredDates(device)).toEqual([
       '2027-02-01',
       '2027-02-01',

@@ -3,6 +3,7 @@ import { useColorScheme } from 'react-native';
 
 import { palettes } from '../../../src/ui/tokens';
 import { createFakeDeviceServices } from '../../fakes/fakeDeviceServices';
+import { tapTwice } from '../gestures';
 import { createDevice, launchApp, launchOnDevice, restartApp } from '../launchApp';
 import { tap } from '../userActions';
 
@@ -93,4 +94,13 @@ describe('language', () => {
 
     expect(authenticate).toHaveBeenCalledWith('Déverrouiller Revisit');
   });
+});
+
+test('two quick taps on Language open one sheet', async () => {
+  await launchApp();
+  await tap('Settings');
+
+  await tapTwice(/^Language/);
+
+  expect(screen.getAllByText('Français', { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -42,7 +42,7 @@ describe('with the lock off', () => {
   });
 
   test('the switch turns on only when the authentication succeeds', async () => {
-    const closePrompt = device.authenticator.holdPrompt();
+    const closePrompt = device.authenticator.deferPrompt();
     await toggleLock();
     expect(getLockSwitch()).not.toBeChecked();
 
@@ -61,7 +61,7 @@ describe('with the lock off', () => {
   });
 
   test('two quick taps show one prompt', async () => {
-    device.authenticator.holdPrompt();
+    device.authenticator.deferPrompt();
 
     await toggleLock();
     await toggleLock();

@@ -1,16 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, type Ref, useEffect } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
+import { useDraftStore } from '../drafts/DraftStoreContext';
 import { useStrings } from '../i18n/I18nContext';
 import { useObservable } from '../state/useObservable';
 import { FieldMessage } from '../ui/Field';
 import { Icon } from '../ui/Icon';
+import { KeyboardSpacer } from '../ui/KeyboardSpacer';
 import { SaveFailureNotice } from '../ui/SaveFailureNotice';
-import { Screen, useBottomPadding } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { hideToast } from '../ui/toast';
-import { useDraftStore } from './DraftStoreContext';
+import { useBottomPadding } from '../ui/useBottomPadding';
 import { EditorHeader } from './EditorHeader';
 import type { SaveStatus } from './useEditorForm';
 
@@ -44,27 +46,22 @@ export function EditorScreen(props: EditorScreenProps) {
         </View>
       )}
 
-      {/* An edge-to-edge Android window does not resize for the keyboard. iOS adjusts the insets. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={Platform.OS === 'android'}
-        className="flex-1"
+      <ScrollView
+        ref={scrollRef}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
       >
-        <ScrollView
-          ref={scrollRef}
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
+        {/* A change made during a save would not be part of it. */}
+        <View
+          className="gap-3.5 px-5 pt-1"
+          style={{ paddingBottom, pointerEvents: isSaving ? 'none' : 'auto' }}
         >
-          {/* A change made during a save would not be part of it. */}
-          <View
-            className="gap-3.5 px-5 pt-1"
-            style={{ paddingBottom, pointerEvents: isSaving ? 'none' : 'auto' }}
-          >
-            {children}
-            {isDirty && <DraftStatus />}
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+          {children}
+          {isDirty && <DraftStatus />}
+        </View>
+      </ScrollView>
+      {/* An edge-to-edge Android window does not resize for the keyboard. iOS adjusts the insets. */}
+      {Platform.OS === 'android' && <KeyboardSpacer />}
     </Screen>
   );
 }

@@ -7,13 +7,13 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 
 import { useDeviceServices } from '../device/DeviceServicesContext';
+import type { Draft, DraftTarget } from '../drafts/draft';
+import { useDraftStore } from '../drafts/DraftStoreContext';
+import { useConfirmDiscard } from '../drafts/useConfirmDiscard';
 import { useStrings } from '../i18n/I18nContext';
 import { getChangedFields } from '../records/versioning';
 import { useExclusiveTask } from '../state/useExclusiveTask';
 import { routes } from '../ui/routes';
-import type { Draft, DraftTarget } from './draft';
-import { useDraftStore } from './DraftStoreContext';
-import { useConfirmDiscard } from './useConfirmDiscard';
 
 /** It stays `saving` after a successful save, while the editor animates away. */
 export type SaveStatus = 'idle' | 'saving' | 'failed';
@@ -58,7 +58,7 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
   const [saveStatus, setSaveStatus] = useState<SaveStatus>('idle');
   const [exitRoute, setExitRoute] = useState<string | null>(null);
 
-  const keepDraft = useEffectEvent((values: Values) => {
+  const updateDraft = useEffectEvent((values: Values) => {
     if (exitRoute !== null) return;
     setIsDirty(hasEdits(values));
     if (!hasEdits(values)) {
@@ -77,7 +77,10 @@ export function useEditorForm<Values extends Draft['values']>(options: EditorFor
   });
   useEffect(
     () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => keepDraft(values) }),
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => updateDraft(values),
+      }),
     [form],
   );
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useDeviceServices } from '../device/DeviceServicesContext';
-import type { Draft } from './draft';
-import { useDraftStore } from './DraftStoreContext';
+import type { Draft } from '../drafts/draft';
+import { useDraftStore } from '../drafts/DraftStoreContext';
 
 /** Returns the id for the record of an Add form: that of the latest matching draft, or a new one. */
 export function useNewRecordId(isMatch: (draft: Draft) => boolean): string {

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 
 import { useStrings } from '../i18n/I18nContext';
 import { Button } from '../ui/Button';
-import { useGoBack } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { useGoBack } from '../ui/useGoBack';
 import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 
 // The header shares one row among three items, and stays on screen above the keyboard.
