@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { useToday } from '../device/TodayContext';
@@ -14,11 +14,10 @@ interface PatientListProps {
   entries: readonly PatientEntry[];
   header: ReactElement;
   emptyState: ReactElement;
-  ref: Ref<FlatList<PatientEntry>>;
 }
 
 /** Virtualized patient rows under date headings. A row renders the heading of the group it starts. */
-export function PatientList({ entries, header, emptyState, ref }: PatientListProps) {
+export function PatientList({ entries, header, emptyState }: PatientListProps) {
   const strings = useStrings();
   const { formatDate } = useDateFormatter();
   const today = useToday();
@@ -51,7 +50,6 @@ export function PatientList({ entries, header, emptyState, ref }: PatientListPro
 
   return (
     <FlatList
-      ref={ref}
       {...listProps}
       data={entries}
       keyExtractor={(entry) => entry.patient.id}

@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { useEffect, useRef } from 'react';
-import { type FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useImportSession } from '../backup/ImportSessionContext';
 import { useToday } from '../device/TodayContext';
 import { useDateFormatter, useStrings } from '../i18n/I18nContext';
-import type { PatientEntry } from '../records/patientEntry';
 import { usePatientIndex } from '../records/RecordStoreContext';
 import { useObservable } from '../state/useObservable';
 import { FloatingButton } from '../ui/FloatingButton';
@@ -65,11 +63,6 @@ export function PatientListScreen() {
 function SearchableList() {
   const query = usePatientQuery();
   const { hasPatients, typedText, searchText, filter, matches } = query;
-  const listRef = useRef<FlatList<PatientEntry>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchText, filter]);
 
   return (
     <>
@@ -79,8 +72,9 @@ function SearchableList() {
           <FilterChips matches={matches} filter={filter} onSelect={query.selectFilter} />
         </View>
       )}
+      {/* A new key starts at the top, and renders one screen of rows before the rest. */}
       <PatientList
-        ref={listRef}
+        key={`${filter}-${searchText}`}
         entries={matches[filter]}
         header={
           <View className="pt-1">

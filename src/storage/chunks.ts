@@ -58,18 +58,12 @@ export interface PartitionLocation {
   length?: number;
 }
 
-/** Reads the rows of each of `locations` with one storage call. */
 export async function readPartitionRows(
   storage: Storage,
-  locations: readonly PartitionLocation[],
-): Promise<unknown[][]> {
-  const chunks = await storage.getMany(
-    locations.flatMap((location) => getChunkKeys(location.partitionName, location)),
-  );
-  return locations.map((location) => parseChunks(location, chunks.splice(0, location.chunkCount)));
-}
-
-function parseChunks({ partitionName, length }: PartitionLocation, chunks: (string | null)[]) {
+  location: PartitionLocation,
+): Promise<unknown[]> {
+  const { partitionName, length } = location;
+  const chunks = await storage.getMany(getChunkKeys(partitionName, location));
   if (chunks.includes(null)) {
     throw new StorageReadError(`A chunk of partition "${partitionName}" has no value`);
   }

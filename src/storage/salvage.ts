@@ -17,7 +17,7 @@ export async function salvageRows<Row>(
   const partitions = [];
   for (const location of await findPartitions(storage, manifest)) {
     if (!location.partitionName.startsWith(`${tableName}/`)) continue;
-    partitions.push(...(await readPartitionRows(storage, [location]).catch(() => [])));
+    partitions.push(await readPartitionRows(storage, location).catch(() => []));
   }
   return partitions.flat().flatMap((row) => {
     const result = schema.safeParse(row);

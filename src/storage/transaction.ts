@@ -37,27 +37,25 @@ export function createPartitionReader(
     return Object.keys(manifest.partitions).filter((name) => name.startsWith(`${tableName}/`));
   }
 
-  function readRows<Row>(partitionNames: string[]) {
-    const locations = partitionNames.flatMap((partitionName) => {
-      const version = manifest.partitions[partitionName];
-      return version ? [{ partitionName, ...version }] : [];
-    });
-    return readPartitionRows(storage, locations) as Promise<Row[][]>;
+  async function readRows<Row>(partitionName: string): Promise<Row[]> {
+    const version = manifest.partitions[partitionName];
+    if (!version) return [];
+    return (await readPartitionRows(storage, { partitionName, ...version })) as Row[];
+  }
+
+  // Each partition is decoded as it arrives, while the storage thread reads the next ones.
+  async function readTable<Row, Value>(tableName: string, decodeRow: (row: Row) => Value) {
+    const pendingPartitions = getPartitionNames(tableName).map(
+      async (name) => [name, (await readRows<Row>(name)).map(decodeRow)] as const,
+    );
+    return new Map(await Promise.all(pendingPartitions));
   }
 
   return {
     dataVersion: manifest.dataVersion,
     getPartitionNames,
-    readPartition: <Row>(partitionName: string) =>
-      guardRead(async () => (await readRows<Row>([partitionName]))[0] ?? []),
-    readTable: <Row, Value>(tableName: string, decodeRow: (row: Row) => Value) =>
-      guardRead(async () => {
-        const partitionNames = getPartitionNames(tableName);
-        const partitions = await readRows<Row>(partitionNames);
-        return new Map(
-          partitionNames.map((name, index) => [name, (partitions[index] ?? []).map(decodeRow)]),
-        );
-      }),
+    readPartition: (partitionName) => guardRead(() => readRows(partitionName)),
+    readTable: (tableName, decodeRow) => guardRead(() => readTable(tableName, decodeRow)),
   };
 }
 
