@@ -19,5 +19,5 @@ test.each([
 });
 
 test('an Arabic name is isolated, so the file number stays after it', () => {
-  expect(describePatient({ name: 'ليلى', fileNumber: '12' })).toBe('\u2068ليلى\u2069 · 12');
+  expect(describePatient({ name: 'ليلى', fileNumber: '12' })).toBe('\u200E\u2068ليلى\u2069 · 12');
 });

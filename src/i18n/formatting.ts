@@ -27,9 +27,12 @@ export function toDuration(dayCount: number): Duration {
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
 
-/** Keeps a Hebrew or Arabic name from reversing the order of the text around it. */
+/**
+ * Keeps a Hebrew or Arabic name from reversing the order of the text around it. The left-to-right
+ * mark sets the direction of a line that starts with the name.
+ */
 export function isolateDirection(text: string): string {
-  return RIGHT_TO_LEFT_LETTER.test(text) ? `\u2068${text}\u2069` : text;
+  return RIGHT_TO_LEFT_LETTER.test(text) ? `\u200E\u2068${text}\u2069` : text;
 }
 
 /** How an editor or a confirmation names a patient. */

@@ -12,6 +12,7 @@ import type { PatientEntry } from '../records/patientEntry';
 import { CardRow, type CardRowPosition } from '../ui/Card';
 import { routes } from '../ui/routes';
 import { Text } from '../ui/Text';
+import { useIsNarrowScreen } from '../ui/useIsNarrowScreen';
 import { formatAge, getInitials } from './patientText';
 
 export const PatientRow = memo(function PatientRow({
@@ -19,6 +20,7 @@ export const PatientRow = memo(function PatientRow({
   ...position
 }: { entry: PatientEntry } & CardRowPosition) {
   const { patient } = entry;
+  const isNarrow = useIsNarrowScreen();
   const { status, detailText, dateText, visitText, isVisitWarning, accessibilityLabel } =
     useRowContent(entry);
 
@@ -29,11 +31,13 @@ export const PatientRow = memo(function PatientRow({
       onPress={() => router.navigate(routes.patient(patient.id))}
     >
       <View className="flex-row gap-3">
-        <View className="size-10 items-center justify-center rounded-full bg-primarySubtle">
-          <Text variant="label" color="primary" maxFontSizeMultiplier={1.2}>
-            {getInitials(patient.name)}
-          </Text>
-        </View>
+        {!isNarrow && (
+          <View className="size-10 items-center justify-center rounded-full bg-primarySubtle">
+            <Text variant="label" color="primary" maxFontSizeMultiplier={1.2}>
+              {getInitials(patient.name)}
+            </Text>
+          </View>
+        )}
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
             <Text variant="subheading" numberOfLines={3} className="min-w-0 shrink text-left">

@@ -96,14 +96,14 @@ function ReadableRecords({ records, onRecovered }: RecoveryScreenProps & { recor
       <Text variant="caption" color="textSecondary" className="px-1">
         {hasRecords ? strings.partialNote : strings.nothingReadable}
       </Text>
-      <View className="grow justify-end gap-2 pt-2">
-        {hasRecords && (
-          <Button
-            label={strings.exportReadable}
-            icon={Share}
-            onPress={() => exportPartial(records)}
-          />
-        )}
+      {hasRecords && (
+        <Button
+          label={strings.exportReadable}
+          icon={Share}
+          onPress={() => exportPartial(records)}
+        />
+      )}
+      <View className="grow justify-end">
         <Button
           label={hasRecords ? strings.keep : strings.continueWithoutRecords}
           variant="secondary"

@@ -46,7 +46,7 @@ export function DayCell({ date, dueCount, isSelected, onPress }: DayCellProps) {
         <Text
           variant="smallLabel"
           color={color}
-          maxFontSizeMultiplier={1.15}
+          maxFontSizeMultiplier={1}
           numberOfLines={1}
           className="min-w-11 text-center"
         >

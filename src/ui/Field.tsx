@@ -9,7 +9,7 @@ import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
-  /** Shown at the end of the label's row. */
+  /** Shown below the control, which is near the caret in a long text. */
   counter?: string;
   error?: string;
   /** Shown when there is no error. It does not block saving. */
@@ -24,17 +24,15 @@ export function Field({ label, counter, error, warning, onLayout, children }: Fi
 
   return (
     <View className="gap-1.5" onLayout={onLayout}>
-      <View className="flex-row justify-between gap-3">
-        <Text variant="label" color="textSecondary" className="shrink">
-          {label}
-        </Text>
-        {counter && (
-          <Text variant="caption" color={error ? 'danger' : 'textSecondary'} className="shrink-0">
-            {counter}
-          </Text>
-        )}
-      </View>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
       {children}
+      {counter && (
+        <Text variant="caption" color={error ? 'danger' : 'textSecondary'} className="text-right">
+          {counter}
+        </Text>
+      )}
       {message && <FieldMessage text={message} tone={error ? 'danger' : 'warning'} />}
     </View>
   );

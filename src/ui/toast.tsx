@@ -8,6 +8,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useTheme } from './theme';
 import { BOTTOM_ACTION_CLEARANCE, floatingShadow, OVERLAY_ANIMATION_MS } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 import { useBottomPadding } from './useBottomPadding';
@@ -40,12 +41,14 @@ export function hideToast(): void {
 
 function ToastCard({ title, detail, tone = 'primary', action }: ToastContent) {
   useAnnouncement([title, detail].filter(Boolean).join('. '));
+  // A shadow does not show on the dark background.
+  const borderClass = useTheme().colorScheme === 'dark' ? 'border-inputBorder' : 'border-border';
 
   return (
     <View className="w-full px-5">
       <View
         role="status"
-        className="min-h-14 flex-row items-center gap-3 rounded-card border border-border bg-surfaceRaised px-4"
+        className={`min-h-14 flex-row items-center gap-3 rounded-card border bg-surfaceRaised px-4 ${borderClass}`}
         style={{ boxShadow: floatingShadow }}
       >
         <Icon icon={ICONS[tone]} color={tone} size={22} />

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { fr } from '../../../src/i18n/fr';
 import { launchWithPatient, openFollowUpSheet, openPatientScreen } from '../openScreens';
 import { readStoredRecords } from '../storedData';
-import { tap } from '../userActions';
+import { pickDate, tap } from '../userActions';
 
 const overduePatient = { nextFollowUp: '2027-01-08' };
 
@@ -89,4 +89,14 @@ test('Undo restores the date and removes the note', async () => {
   await tap('Undo');
 
   expect(await readStoredRecords(device)).toMatchObject({ patients: [overduePatient], notes: [] });
+});
+
+test('keeping the same date records no missed visit', async () => {
+  const { device } = await openFollowUpSheet({ nextFollowUp: '2027-01-12' });
+  await tap(/as missed$/, 'checkbox');
+
+  await tap(/^Pick a date/);
+  await pickDate('2027-01-12');
+
+  expect((await readStoredRecords(device)).notes).toEqual([]);
 });
