@@ -26,3 +26,13 @@ test('a draft survives the lock and a reload', async ({ app }) => {
 
   await expect(app.getField('Note')).toHaveValue(NOTE_TEXT);
 });
+
+test('typing after Resume continues at the end of the draft', async ({ app, page }) => {
+  await unlockApp(app);
+  await app.tap('Resume');
+  await expect(app.getField('Note')).toBeFocused();
+
+  await page.keyboard.type('tence.');
+
+  await expect(app.getField('Note')).toHaveValue(`${NOTE_TEXT}tence.`);
+});

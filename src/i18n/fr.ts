@@ -81,7 +81,7 @@ export const fr: Strings = {
     sexes: { F: 'Femme', M: 'Homme', Other: 'Autre' },
     shortSexes: { F: 'F', M: 'H', Other: 'Autre' },
     badges: { completed: 'Terminé', overdue: 'En retard', upcoming: 'Bientôt', active: 'En cours' },
-    age: (age) => `âge : ${age}`,
+    age: (age) => `${age} ${/^~?[01]$/.test(age) ? 'an' : 'ans'}`,
     lastVisit: (date) => `Consult. ${date}`,
     noVisits: 'Aucune consult.',
     timeAgo: (duration) => `il y a ${formatShortDuration(duration)}`,

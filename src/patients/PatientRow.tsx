@@ -79,7 +79,10 @@ function useRowContent({ patient, lastVisitDate }: PatientEntry) {
     getFollowUpWarnings(patient, lastVisitDate).seenWithoutRebookingOn !== null;
 
   const age = formatAge(patient, today);
-  const ageAndSex = [age, sex && strings.patient.shortSexes[sex]].filter(Boolean).join(' ');
+  // Without the sex beside it, a bare number would not read as an age.
+  const ageAndSex = sex
+    ? [age, strings.patient.shortSexes[sex]].filter(Boolean).join(' ')
+    : age && strings.patient.age(age);
   const detailText = joinParts([patient.fileNumber, ageAndSex, patient.diagnosis]);
 
   const dateText = nextFollowUp

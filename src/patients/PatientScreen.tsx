@@ -80,9 +80,10 @@ function PatientSummary({ entry }: { entry: PatientEntry }) {
   const strings = useStrings();
   const { fields, sexes } = strings.patient;
   const today = useToday();
+  const age = formatAge(patient, today);
   const detailText = joinParts([
     patient.fileNumber,
-    formatAge(patient, today),
+    age && !patient.sex ? strings.patient.age(age) : age,
     patient.sex && sexes[patient.sex],
   ]);
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import {
   type Control,
   type FieldPathByValue,
@@ -48,6 +49,10 @@ export function TextField<Values extends FieldValues>({
     fieldState,
   } = useController({ control, name });
   const characterCount = countCharacters(value);
+  // Restored text continues at its end. After the first selection event, the input owns the caret.
+  const [initialSelection, setInitialSelection] = useState(
+    inputProps.autoFocus && value !== '' ? { start: value.length, end: value.length } : undefined,
+  );
 
   const validationError = fieldState.invalid ? requiredMessage : undefined;
   const error =
@@ -65,6 +70,8 @@ export function TextField<Values extends FieldValues>({
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        selection={initialSelection}
+        onSelectionChange={() => setInitialSelection(undefined)}
         isInvalid={error !== undefined}
         multiline={height !== 'line'}
         // The input grows instead, and the form scrolls to keep the caret above the keyboard.

@@ -177,3 +177,9 @@ test('two quick taps on Back leave one screen', async () => {
 
   expect(screen.getByRole('button', { name: 'Add visit note' })).toBeVisible();
 });
+
+test('an age without a sex is labelled', async () => {
+  await openPatientScreen({ ageYears: 47 });
+
+  expect(screen.getByText('F-1 · age 47')).toBeVisible();
+});
