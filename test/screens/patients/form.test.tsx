@@ -168,7 +168,7 @@ describe('age', () => {
 
     await tap('Save');
 
-    expect(screen.getByText('F-1 · 58')).toBeVisible();
+    expect(screen.getByText('F-1 · age 58')).toBeVisible();
   });
 
   test('an age typed last year is not derived again by another change', async () => {
@@ -177,7 +177,7 @@ describe('age', () => {
 
     await tap('Save');
 
-    expect(screen.getByText('F-1 · ~59')).toBeVisible();
+    expect(screen.getByText('F-1 · age ~59')).toBeVisible();
   });
 });
 
