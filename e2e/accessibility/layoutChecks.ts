@@ -33,9 +33,10 @@ export function findHorizontalOverflows(page: Page): Promise<string[]> {
         // The row of filter chips scrolls sideways, and a span is cut by its line's ellipsis.
         .filter(
           (element) =>
-            element.checkVisibility() && !element.matches('[role="tablist"], [role="tab"], span'),
+            element.checkVisibility() &&
+            !element.matches('[aria-label="Filter"], [aria-label="Filter"] > *, span'),
         )
-        .filter((element) => !element.querySelector('[role="tablist"]'))
+        .filter((element) => !element.querySelector('[aria-label="Filter"]'))
         .flatMap((element) => {
           const container = element.parentElement?.closest(controlSelector) ?? document.body;
           const bounds = container.getBoundingClientRect();

@@ -30,11 +30,12 @@ test('Save scrolls down to an invalid field and focuses it', async ({ app }) => 
   await expect(app.getText('Too long by 1 character.')).toBeInViewport({ ratio: 1 });
 });
 
-test('a multi-line field grows with its text up to its maximum height', async ({ app }) => {
+test('a multi-line field grows with its text', async ({ app }) => {
   await openNewNote(app);
   await expect(app.getField('Note')).toHaveCSS('height', '160px');
 
-  await app.fill('Note', 'Line\n'.repeat(20));
+  await app.fill('Note', 'Line\n'.repeat(19) + 'Line');
 
-  await expect(app.getField('Note')).toHaveCSS('height', '240px');
+  // 20 lines of 24 points, and 13 of padding and border above and below.
+  await expect(app.getField('Note')).toHaveCSS('height', '506px');
 });
